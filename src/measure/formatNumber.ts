@@ -19,6 +19,11 @@ export function roundTo(value: number, decimals: number): number {
   return Math.round(value * scale) / scale + 0;
 }
 
+/** Rounds `value` to 12 significant digits, so that 0.1 + 0.2 is 0.3. */
+export function removeFloatError(value: number): number {
+  return Number(value.toPrecision(12));
+}
+
 function joinDigits(isNegative: boolean, literal: string, padded: number, separators: Separators) {
   const [integer = '', fraction = ''] = literal.split('.');
   const sign = isNegative && /[1-9]/.test(literal) ? '-' : '';

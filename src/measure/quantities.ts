@@ -51,6 +51,16 @@ export function listFieldUnits(quantity: Quantity): UnitId[] {
   return [...new Set([metric, us, ...others])];
 }
 
+export type FieldUnits = Partial<Record<Quantity, UnitId>>;
+
+/** Keeps the choices that no unit system has a say in, such as wind in Beaufort. */
+export function keepSharedUnits(fieldUnits: FieldUnits): FieldUnits {
+  const shared = QUANTITY_NAMES.filter(
+    (name) => name in fieldUnits && QUANTITIES[name].metric === QUANTITIES[name].us,
+  );
+  return Object.fromEntries(shared.map((name) => [name, fieldUnits[name]]));
+}
+
 const DEFAULT_PRECISION: Precision = { decimals: 0, significant: 3 };
 
 const PRECISIONS: Partial<Record<UnitId, Precision>> = {

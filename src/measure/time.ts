@@ -10,6 +10,10 @@ export function createUtc(epochMs: number): string {
   return new Date(Math.floor(epochMs / MINUTE_MS) * MINUTE_MS).toISOString();
 }
 
+export function getCurrentUtc(): string {
+  return createUtc(Date.now());
+}
+
 /** Returns `utc` moved by `hours`, to the nearest minute. */
 export function addHours(utc: string, hours: number): string {
   return createUtc(Date.parse(utc) + Math.round(hours * 60) * MINUTE_MS);

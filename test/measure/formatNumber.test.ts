@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatDirection } from '@/measure/direction';
 import { formatDecimal, formatEditable, formatSignificant } from '@/measure/formatNumber';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Text assembled from `fragments`, mixed with arbitrary Unicode text. */
 export function createTextArbitrary(fragments: string[]): fc.Arbitrary<string> {

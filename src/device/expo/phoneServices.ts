@@ -1,5 +1,4 @@
 import { File } from 'expo-file-system';
-import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
@@ -8,6 +7,7 @@ import { observedWindSource } from '@/device/observedWind';
 import type { Services } from '@/device/services';
 
 import { fileStore } from './fileStore';
+import { getDeviceLocale } from './locale';
 import { shareSheet } from './shareSheet';
 
 export const phoneServices: Services = {
@@ -26,14 +26,7 @@ export const phoneServices: Services = {
     return isConnected !== false && isInternetReachable !== false;
   },
 
-  getLocale() {
-    const locales = getLocales();
-    return {
-      languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
-      regionCode: locales[0].regionCode,
-      decimalMark: locales[0].decimalSeparator ?? '.',
-    };
-  },
+  getLocale: getDeviceLocale,
 
   applyAppearance(scheme, backgroundColor) {
     Appearance.setColorScheme(scheme ?? 'unspecified');

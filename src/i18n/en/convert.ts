@@ -1,0 +1,28 @@
+export const convert = {
+  convert: {
+    category: 'Category',
+    categories: {
+      distance: 'Distance',
+      volume: 'Volume',
+      speed: 'Speed',
+      area: 'Area',
+      flow: 'Flow rate',
+      mass: 'Mass',
+      temperature: 'Temperature',
+      thickness: 'Thickness',
+      density: 'Density',
+      kinematicViscosity: 'Kinematic viscosity',
+      dynamicViscosity: 'Dynamic viscosity',
+      oil: 'Oil mass and volume',
+      position: 'Position',
+    },
+    value: 'Value',
+    from: 'Convert from',
+    to: 'Convert to',
+    swap: 'Swap the units',
+    changeSign: 'Change the sign',
+    beaufort: 'Beaufort force {{force}}',
+    allUnits: 'In every unit',
+    positionHelp: 'Type or paste it as the message, the chart or the GPS gives it.',
+  },
+};
