@@ -1,0 +1,51 @@
+import type { Formatter } from '@/i18n/formatter';
+
+import { formatRunTime, getRunKey } from './figures';
+import type { ShoreResult, TrajectoryInput } from './schema';
+
+const QUARTER_HOURS_BELOW_H = 3;
+
+/** Rounds `t` with `round` to elapsed hours; to quarters of an hour when the shore is close. */
+function roundContactTime(t: number, round: (value: number) => number): number {
+  const elapsedH = Math.abs(t);
+  const stepH = elapsedH < QUARTER_HOURS_BELOW_H ? 0.25 : 1;
+  return round(elapsedH / stepH) * stepH;
+}
+
+function describeSpreadContact(
+  input: TrajectoryInput,
+  contactT: number,
+  formatter: Formatter,
+): string {
+  const elapsedH = roundContactTime(contactT, Math.floor);
+  if (elapsedH === 0) return formatter.t('trajectory.spreadTouchesAtOnce');
+  return formatter.t('trajectory.spreadTouches', {
+    time: formatRunTime(input, elapsedH, formatter),
+  });
+}
+
+/** Says whether, where and when the track and its spread reach the shore. */
+export function describeShore(input: TrajectoryInput, shore: ShoreResult, formatter: Formatter) {
+  const { t, formatHours, formatPosition } = formatter;
+  const { status, contact, spreadContactT } = shore;
+  const runKey = getRunKey(input);
+
+  if (status === 'inland' || status === 'inshore') {
+    return { headline: t(`${runKey}.${status}`), details: [t(`trajectory.${status}Detail`)] };
+  }
+  const details =
+    spreadContactT === null ? [] : [describeSpreadContact(input, spreadContactT, formatter)];
+  if (contact) {
+    const elapsedH = Math.min(roundContactTime(contact.t, Math.round), input.durationH);
+    const time = formatRunTime(input, elapsedH, formatter);
+    return {
+      headline: t(`${runKey}.landfall`, { time, position: formatPosition(contact, 'dm') }),
+      details,
+    };
+  }
+  const duration = formatHours(input.durationH);
+  return {
+    headline: t(`${runKey}.${details.length > 0 ? 'trackClear' : 'allClear'}`, { duration }),
+    details,
+  };
+}
