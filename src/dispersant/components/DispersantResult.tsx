@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { DispersantOutcome } from '@/dispersant/calculate';
+import {
+  describePlan,
+  listBalanceFigures,
+  listPlanWarnings,
+  listTotalFigures,
+} from '@/dispersant/figures';
+import { useFormatter } from '@/hooks/useSettings';
+import { Answer } from '@/ui/Answer';
+import { layout } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Tiles } from '@/ui/Tiles';
+
+import { VesselResult } from './VesselResult';
+
+export const DispersantResult = memo(function DispersantResult({
+  outcome,
+}: {
+  outcome: DispersantOutcome;
+}) {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { headline, details, hasProblem } = describePlan(outcome, formatter);
+  return (
+    <View style={layout.stack}>
+      <Answer headline={headline} details={details} tone={hasProblem ? 'warning' : 'accent'} />
+      <Tiles
+        figures={[
+          ...listTotalFigures(outcome, formatter),
+          ...listBalanceFigures(outcome, formatter),
+        ]}
+      />
+      {listPlanWarnings(outcome, formatter).map((text) => (
+        <Notice key={text} text={text} tone={outcome.totals ? 'warning' : 'accent'} />
+      ))}
+      {outcome.vessels.map((plan) => (
+        <VesselResult key={plan.index} plan={plan} />
+      ))}
+      <Notice
+        tone="accent"
+        text={`${t('dispersant.theoretical')} ${t('dispersant.noAuthorisation')}`}
+      />
+    </View>
+  );
+});

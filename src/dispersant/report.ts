@@ -1,0 +1,93 @@
+import type { Formatter } from '@/i18n/formatter';
+import type { Quantity } from '@/measure/quantities';
+import {
+  createAnswer,
+  createFactTable,
+  createParagraph,
+  createSignatureLine,
+  createTable,
+  createTileRow,
+  createWarning,
+} from '@/reports/blocks';
+import type { Report } from '@/reports/document';
+import { MISSING_VALUE } from '@/reports/figures';
+import type { Block } from '@/reports/pagination';
+
+import type { DispersantOutcome } from './calculate';
+import {
+  describePlan,
+  listAllWarnings,
+  listBalanceFigures,
+  listInputFacts,
+  listTotalFigures,
+} from './figures';
+import { createSkipperPage } from './skipperPage';
+import { createVesselFigures, formatOptionalAmount, formatPlanName } from './vesselFigures';
+
+function createFleetTable({ vessels }: DispersantOutcome, formatter: Formatter): Block[] {
+  const { t, appendUnit, formatAmount, formatNumber } = formatter;
+  const createColumn = (label: string, quantity?: Quantity) => ({
+    label: quantity ? appendUnit(label, quantity) : label,
+    weight: 4,
+    isNumeric: true,
+  });
+  const columns = [
+    { label: t('dispersant.vessel'), weight: 8 },
+    createColumn(t('dispersant.figures.speedKn'), 'speed'),
+    createColumn(t('dispersant.columns.pump'), 'pumpRate'),
+    createColumn(t('dispersant.columns.swath'), 'swath'),
+    createColumn(t('dispersant.columns.tank'), 'tank'),
+    createColumn(t('dispersant.columns.minutesPerTank')),
+    createColumn(t('dispersant.columns.hours')),
+    { ...createColumn(t('dispersant.columns.dispersant'), 'dispersantVolume'), weight: 5 },
+  ];
+  const rows = vessels.map((plan) => {
+    const { swathM, tankL, sprayHours } = plan.vessel;
+    const { speed, pumpRate, endurance, dispersant } = createVesselFigures(plan, formatter);
+    const hours = {
+      value: sprayHours === null ? MISSING_VALUE : formatNumber(sprayHours, { decimals: 2 }),
+    };
+    const amounts = [
+      speed,
+      pumpRate,
+      formatAmount('swath', swathM),
+      formatOptionalAmount('tank', tankL, formatter),
+      endurance,
+      hours,
+      dispersant,
+    ];
+    const mark = plan.isOverCapacity || plan.isSpeedUnusual ? ' (!)' : '';
+    return {
+      cells: [formatPlanName(plan, formatter) + mark, ...amounts.map(({ value }) => value)],
+    };
+  });
+  return createTable(columns, rows);
+}
+
+export function createDispersantReport(outcome: DispersantOutcome, formatter: Formatter): Report {
+  const { t } = formatter;
+  const { headline, details } = describePlan(outcome, formatter);
+  const tileRows = [listTotalFigures(outcome, formatter), listBalanceFigures(outcome, formatter)];
+  return {
+    title: t('dispersant.reportTitle'),
+    body: [
+      createAnswer(headline, details),
+      ...tileRows.filter((figures) => figures.length > 0).map((figures) => createTileRow(figures)),
+      ...createFactTable(listInputFacts(outcome.input, formatter)),
+      ...createFleetTable(outcome, formatter),
+      ...listAllWarnings(outcome, formatter).map(createWarning),
+    ],
+    firstPageEnd: [
+      createSignatureLine([
+        t('dispersant.sheet.authorisedBy'),
+        t('dispersant.sheet.dateTime'),
+        t('dispersant.sheet.signature'),
+      ]),
+      createParagraph(t('dispersant.noAuthorisation')),
+    ],
+    method: [t('dispersant.method'), t('dispersant.theoretical')],
+    attachments: outcome.vessels.flatMap((plan) =>
+      createSkipperPage(outcome.input, plan, formatter),
+    ),
+  };
+}
