@@ -1,0 +1,1 @@
+export { DispersantList as default } from '@/dispersant/components/DispersantList';

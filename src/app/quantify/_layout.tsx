@@ -1,0 +1,7 @@
+import { ModuleStack } from '@/ui/ModuleStack';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function QuantifyLayout() {
+  return <ModuleStack module="quantify" />;
+}

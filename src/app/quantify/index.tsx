@@ -1,0 +1,1 @@
+export { QuantifyList as default } from '@/quantify/components/QuantifyList';

@@ -1,0 +1,1 @@
+export { TrajectoryEditor as default } from '@/trajectory/components/TrajectoryEditor';

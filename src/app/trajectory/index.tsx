@@ -1,0 +1,1 @@
+export { TrajectoryList as default } from '@/trajectory/components/TrajectoryList';
