@@ -37,12 +37,28 @@ function formatSetting({ pumpLpm, speedKn }: VesselPlan, { t, formatQuantity }: 
   });
 }
 
-export function describePlan({ input, vessels }: DispersantOutcome, formatter: Formatter) {
+function formatSettingLine(plan: VesselPlan, formatter: Formatter): string {
+  return formatFactLine(
+    [formatPlanName(plan, formatter), formatSetting(plan, formatter)],
+    formatter,
+  );
+}
+
+/** States the plan. A fleet of up to `maxListedCount` vessels gets a line per vessel. */
+export function describePlan(
+  { input, vessels }: DispersantOutcome,
+  formatter: Formatter,
+  maxListedCount = 0,
+) {
   const { t } = formatter;
   const [firstPlan] = vessels;
   const problemCount = vessels.filter((plan) => plan.isOverCapacity || plan.isSpeedUnusual).length;
   const target = formatTarget(input, formatter);
   const problems = problemCount > 0 ? [t('dispersant.problemCount', { count: problemCount })] : [];
+  const settings =
+    vessels.length <= maxListedCount
+      ? vessels.map((plan) => formatSettingLine(plan, formatter))
+      : [];
   const text =
     firstPlan && vessels.length === 1
       ? {
@@ -51,7 +67,7 @@ export function describePlan({ input, vessels }: DispersantOutcome, formatter: F
         }
       : {
           headline: `${t('dispersant.vesselCount', { count: vessels.length })}, ${target}`,
-          details: problems,
+          details: [...settings, ...problems],
         };
   return { ...text, hasProblem: problemCount > 0 };
 }
@@ -175,14 +191,14 @@ export function listInputFacts(input: DispersantInput, formatter: Formatter): Fa
 export function listPlanLines(outcome: DispersantOutcome, formatter: Formatter): string[] {
   const { t } = formatter;
   const vesselLines = outcome.vessels.map((plan) => {
-    const parts = [formatSetting(plan, formatter)];
+    const parts = [formatSettingLine(plan, formatter)];
     if (plan.enduranceMin !== null)
       parts.push(
         t('dispersant.perTank', {
           time: formatFigureValue(formatEndurance(plan.enduranceMin, formatter)),
         }),
       );
-    return formatFactLine([formatPlanName(plan, formatter), parts.join(', ')], formatter);
+    return parts.join(', ');
   });
   const figures = outcome.totals
     ? [...listTotalFigures(outcome, formatter), ...listBalanceFigures(outcome, formatter)]

@@ -21,7 +21,7 @@ import {
 import { exceedsCapacity, solvePumpLpm, type Target, type VesselPlan } from './vesselPlan';
 
 const TABLE_SPEEDS_KN = [2, 3, 4, 5, 6, 7, 8, 10, 12, 15];
-const LOG_ROW_COUNT = 8;
+const LOG_ROW_COUNT = 9;
 const LOG_COLUMNS = ['start', 'stop', 'position', 'speed', 'pumpRate', 'used', 'remarks'] as const;
 
 function createSpeedTable(target: Target, vessel: Vessel, formatter: Formatter): Block[] {

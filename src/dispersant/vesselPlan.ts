@@ -53,7 +53,7 @@ export function exceedsCapacity(vessel: Vessel, pumpLpm: number): boolean {
   return (
     vessel.solveFor === 'pump' &&
     vessel.pumpLpm !== null &&
-    removeFloatError(pumpLpm) > vessel.pumpLpm
+    removeFloatError(pumpLpm / vessel.pumpLpm) > 1
   );
 }
 

@@ -70,6 +70,7 @@ const PRECISIONS: Partial<Record<UnitId, Precision>> = {
   km2: { decimals: 2, significant: 3 },
   m: { decimals: 2 },
   m3: { decimals: 3, significant: 2 },
+  t: { decimals: 2, significant: 2 },
   um: { decimals: 2, significant: 2 },
   Lpm: { decimals: 2, significant: 2 },
   gpmUS: { decimals: 2, significant: 2, padded: 2 },

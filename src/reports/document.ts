@@ -1,9 +1,9 @@
 import type { Paper } from '@/device/services';
 
-import { createFactTable, createHeading, createParagraph, createTitle } from './blocks';
-import { EXERCISE_MARK, MISSING_VALUE, type ExportContext } from './figures';
+import { createHeading, createParagraph, createTitle } from './blocks';
+import { EXERCISE_MARK, formatFactLine, MISSING_VALUE, type ExportContext } from './figures';
 import { markup } from './markup';
-import { paginateBlocks, renderBlocks, type Block } from './pagination';
+import { joinBlocks, paginateBlocks, renderBlocks, type Block } from './pagination';
 import { REPORT_STYLESHEET } from './stylesheet';
 
 /** What a feature puts in the report frame. */
@@ -29,19 +29,20 @@ export function selectPaper(regionCode: string | null): Paper {
   return regionCode === 'US' || regionCode === 'CA' ? LETTER : A4;
 }
 
-function createClosingBlocks(report: Report, context: ExportContext): Block[] {
-  const { t, formatFullTime } = context.formatter;
-  return [
-    createHeading(t('report.method')),
-    ...report.method.map(createParagraph),
-    createHeading(t('report.provenance')),
-    createParagraph(t('report.disclaimer')),
-    ...createFactTable([
-      [t('report.issued'), formatFullTime(context.exportUtc)],
-      [t('report.operator'), context.operatorName || MISSING_VALUE],
-      [t('report.application'), `Sillage ${context.appVersion}`],
-    ]),
+function createClosingBlock(report: Report, context: ExportContext): Block {
+  const { formatter, exportUtc, operatorName, appVersion } = context;
+  const { t, formatFullTime } = formatter;
+  const provenance = [
+    formatFactLine([t('report.issued'), formatFullTime(exportUtc)], formatter),
+    formatFactLine([t('report.operator'), operatorName || MISSING_VALUE], formatter),
+    `Sillage ${appVersion}`,
   ];
+  return joinBlocks([
+    createHeading(t('report.method')),
+    ...[report.method.join(' '), t('report.disclaimer'), provenance.join(' · ')].map(
+      createParagraph,
+    ),
+  ]);
 }
 
 /** Renders `report` as a self-contained HTML document, one section per printed page. */
@@ -50,7 +51,7 @@ export function renderReport(report: Report, context: ExportContext, paper: Pape
   const blocks = [
     createTitle(report.title, context.name),
     ...report.body,
-    ...createClosingBlocks(report, context),
+    createClosingBlock(report, context),
     ...(report.attachments ?? []),
   ];
   const pageHeight =
@@ -61,9 +62,9 @@ export function renderReport(report: Report, context: ExportContext, paper: Pape
     context.isExercise && markup`<mark>${EXERCISE_MARK}</mark>`
   }</header>`;
   const footerText = [
-    t('report.shortDisclaimer'),
     formatFullTime(context.exportUtc),
     context.operatorName,
+    t('report.shortDisclaimer'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -26,10 +26,18 @@ const LINE_HEIGHT = 1.3;
 export function estimateTextHeight(text: string, fontSize: number, width = CONTENT_WIDTH): number {
   const lineCount = text.split('\n').reduce((count, line) => {
     const wideCount = line.replace(/[^A-Z\u2e80-\uffff]/g, '').length;
-    const lineWidth = (line.length * 0.56 + wideCount * 0.3) * fontSize;
+    const lineWidth = (line.length * 0.53 + wideCount * 0.3) * fontSize;
     return count + Math.max(1, Math.ceil(lineWidth / width));
   }, 0);
   return lineCount * fontSize * LINE_HEIGHT;
+}
+
+/** Joins `blocks`, none of which is a table row, so that they stay on one page. */
+export function joinBlocks(blocks: Block[]): Block {
+  return {
+    content: markup`${blocks.map(({ content }) => content)}`,
+    height: sumValues(blocks, ({ height }) => height),
+  };
 }
 
 function getPlacedHeight(block: Block, previous: Block | undefined): number {

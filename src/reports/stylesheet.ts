@@ -7,6 +7,7 @@ html { -webkit-text-size-adjust: none; color-scheme: only light; }
 body { margin: 0; color: #000; background: #fff; overflow-wrap: anywhere;
   font: 11px/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   font-variant-numeric: tabular-nums; }
+section { padding: 0 1px; }
 section + section { break-before: page; page-break-before: always; }
 header, footer { display: flex; gap: 14px; align-items: center; white-space: nowrap; }
 header { height: 30px; margin-bottom: 12px; border-bottom: 2px solid #000; }
@@ -32,6 +33,7 @@ p { margin: 0 0 5px; }
 .large small { font-size: 20px; }
 .drawing { display: flex; gap: 10px; margin-bottom: 8px; }
 .drawing svg { flex: none; }
+.drawing svg:first-child { border: 1px solid #888; border-radius: 8px; }
 .signature { display: flex; gap: 16px; padding: 38px 0 6px; }
 .signature div { flex: 1; padding-top: 2px; border-top: 1px solid #000; }
 table { width: 100%; margin-bottom: 6px; border-collapse: collapse; table-layout: fixed; }

@@ -32,7 +32,7 @@ function checkDirections(payload: z.core.ParsePayload<TypedConditions>) {
     addProblem(payload, ['currentToDeg'], 'required');
 }
 
-function fillDirections<Typed extends TypedConditions>(typed: Typed) {
+export function fillDirections<Typed extends TypedConditions>(typed: Typed) {
   return { ...typed, windFromDeg: typed.windFromDeg ?? 0, currentToDeg: typed.currentToDeg ?? 0 };
 }
 
@@ -75,7 +75,7 @@ export const trajectoryInputSchema = z.pipe(
   typedInputSchema,
   z.transform(({ changes, ...typed }) => ({
     ...fillDirections(typed),
-    changes: changes.map(fillDirections).sort((a, b) => a.atH - b.atH),
+    changes: changes.sort((a, b) => a.atH - b.atH),
   })),
 );
 

@@ -5,11 +5,11 @@ import type { ShoreResult, TrajectoryInput } from './schema';
 
 const QUARTER_HOURS_BELOW_H = 3;
 
-/** Rounds `t` with `round` to elapsed hours; to quarters of an hour when the shore is close. */
-function roundContactTime(t: number, round: (value: number) => number): number {
+/** Rounds `t` down, so that a contact is never stated later than calculated. */
+function roundContactTime(t: number): number {
   const elapsedH = Math.abs(t);
   const stepH = elapsedH < QUARTER_HOURS_BELOW_H ? 0.25 : 1;
-  return round(elapsedH / stepH) * stepH;
+  return Math.floor(elapsedH / stepH) * stepH;
 }
 
 function describeSpreadContact(
@@ -17,7 +17,7 @@ function describeSpreadContact(
   contactT: number,
   formatter: Formatter,
 ): string {
-  const elapsedH = roundContactTime(contactT, Math.floor);
+  const elapsedH = roundContactTime(contactT);
   if (elapsedH === 0) return formatter.t('trajectory.spreadTouchesAtOnce');
   return formatter.t('trajectory.spreadTouches', {
     time: formatRunTime(input, elapsedH, formatter),
@@ -36,8 +36,7 @@ export function describeShore(input: TrajectoryInput, shore: ShoreResult, format
   const details =
     spreadContactT === null ? [] : [describeSpreadContact(input, spreadContactT, formatter)];
   if (contact) {
-    const elapsedH = Math.min(roundContactTime(contact.t, Math.round), input.durationH);
-    const time = formatRunTime(input, elapsedH, formatter);
+    const time = formatRunTime(input, roundContactTime(contact.t), formatter);
     return {
       headline: t(`${runKey}.landfall`, { time, position: formatPosition(contact, 'dm') }),
       details,

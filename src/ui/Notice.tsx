@@ -18,9 +18,11 @@ export const TONE_ICONS: Record<Tone, IconName> = {
 type Props = { text: string; tone?: Tone; actions?: Action[]; testID?: string };
 
 export function Notice({ text, tone = 'warning', actions = [], testID }: Props) {
-  const color = useColors()[tone];
+  const colors = useColors();
+  const color = colors[tone];
   return (
-    <View testID={testID} style={[styles.notice, { backgroundColor: tintColor(color) }]}>
+    <View testID={testID} style={[styles.notice, { backgroundColor: colors.card }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: tintColor(color) }]} />
       <Icon name={TONE_ICONS[tone]} color={color} size={20} />
       <View style={[layout.fill, styles.body]}>
         <AppText aria-live="polite" variant="caption" tone="text">
@@ -39,7 +41,7 @@ export function Notice({ text, tone = 'warning', actions = [], testID }: Props) 
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: 12 },
+  notice: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: 12, overflow: 'hidden' },
   body: { gap: 10 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

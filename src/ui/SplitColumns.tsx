@@ -1,15 +1,15 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 
-import { ScrollColumn } from './ScrollColumn';
+import { ScrollColumn, type ScrollHandle } from './ScrollColumn';
 
 type Props = {
   inputs: ReactNode;
   results: ReactNode;
-  /** Receives the ScrollView that holds `results`. */
-  resultsScrollRef?: Ref<ScrollView>;
+  /** Receives the column that holds `results`. */
+  resultsScrollRef?: Ref<ScrollHandle>;
 };
 
 /** Shows `results` below `inputs`, or beside them where there is room. */

@@ -1,5 +1,4 @@
 import { planOperation, type DispersantOutcome } from '@/dispersant/calculate';
-import { formatTarget } from '@/dispersant/figures';
 import { DISPERSANT_KIND } from '@/dispersant/kind';
 import type { DispersantInput } from '@/dispersant/schema';
 import type { Formatter } from '@/i18n/formatter';
@@ -11,7 +10,7 @@ function summarizeRecord(
   record: SavedRecord<DispersantInput, DispersantOutcome>,
   formatter: Formatter,
 ) {
-  const { t, formatQuantity, formatFullTime } = formatter;
+  const { t, formatQuantity, formatRatio, formatFullTime } = formatter;
   const { totals, vessels } = planOperation(record);
   return {
     keyResult: totals
@@ -24,7 +23,11 @@ function summarizeRecord(
         ),
     details: [
       formatFullTime(record.createdAt),
-      `${t('dispersant.vesselCount', { count: vessels.length })}, ${formatTarget(record, formatter)}`,
+      [
+        t('dispersant.vesselCount', { count: vessels.length }),
+        formatRatio(record.dorN),
+        formatQuantity('thickness', record.thicknessUm),
+      ].join(' · '),
     ],
   };
 }

@@ -16,6 +16,8 @@ import { Tiles } from '@/ui/Tiles';
 
 import { VesselResult } from './VesselResult';
 
+const MAX_LISTED_VESSEL_COUNT = 6;
+
 export const DispersantResult = memo(function DispersantResult({
   outcome,
 }: {
@@ -23,7 +25,11 @@ export const DispersantResult = memo(function DispersantResult({
 }) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const { headline, details, hasProblem } = describePlan(outcome, formatter);
+  const { headline, details, hasProblem } = describePlan(
+    outcome,
+    formatter,
+    MAX_LISTED_VESSEL_COUNT,
+  );
   return (
     <View style={layout.stack}>
       <Answer headline={headline} details={details} tone={hasProblem ? 'warning' : 'accent'} />

@@ -31,15 +31,13 @@ export const common = {
     writeFailed: 'Could not save. Your work is still here: free some space and try again.',
   },
   report: {
-    application: 'Application',
     disclaimer:
       'These results are estimates from simple models and from the figures entered. Check them against observation and expert advice before acting.',
     shortDisclaimer: 'Estimate only.',
     inputs: 'Inputs',
     issued: 'Issued',
-    method: 'Method',
+    method: 'Method and limits',
     operator: 'Operator',
-    provenance: 'About this report',
     total: 'Total',
   },
 };

@@ -13,7 +13,7 @@ export const trajectory = {
       range: 'From the source',
       changeHour: 'Hours after the start',
       landfall: 'Reaches the shore at about {{time}}, near {{position}}',
-      trackClear: 'The track stays at sea for {{duration}}, but the spread touches land',
+      trackClear: 'The track stays at sea for {{duration}}, but the shore is within the spread',
       allClear: 'Neither the track nor the spread reaches the shore within {{duration}}',
       inshore: 'The source is close to the shore, and the drift sets toward land',
       inland: 'The source is well inland',
@@ -28,7 +28,7 @@ export const trajectory = {
       changeHour: 'Hours before the sighting',
       landfall: 'Traced backward, the track meets the shore at about {{time}}, near {{position}}',
       trackClear:
-        'Traced backward {{duration}}, the track stays at sea, but the spread touches land',
+        'Traced backward {{duration}}, the track stays at sea, but the shore is within the spread',
       allClear: 'Traced backward {{duration}}, neither the track nor the spread meets the shore',
       inshore: 'The sighting is close to the shore, and traces backward to land',
       inland: 'The sighting is well inland',

@@ -37,15 +37,13 @@ export const common: typeof english = {
       'Échec de l’enregistrement. Votre travail est toujours là : libérez de l’espace et réessayez.',
   },
   report: {
-    application: 'Application',
     disclaimer:
       'Ces résultats sont des estimations, issues de modèles simples et des valeurs saisies. Confrontez-les à l’observation et à l’avis d’experts avant d’agir.',
     shortDisclaimer: 'Simple estimation.',
     inputs: 'Données d’entrée',
-    issued: 'Émis le',
-    method: 'Méthode',
+    issued: 'Émission',
+    method: 'Méthode et limites',
     operator: 'Opérateur',
-    provenance: 'À propos de ce rapport',
     total: 'Total',
   },
 };

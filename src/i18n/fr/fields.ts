@@ -4,7 +4,7 @@ export const fields: typeof english = {
   field: {
     changeUnit: '{{name}} : changer d’unité, actuellement {{unit}}',
     density: 'Masse volumique de l’hydrocarbure',
-    dor: 'Rapport dispersant/hydrocarbure (DOR)',
+    dor: 'Rapport dispersant/hydrocarbure',
     optional: 'Facultatif',
   },
   time: {

@@ -15,7 +15,8 @@ export const trajectory: typeof english = {
       range: 'Depuis la source',
       changeHour: 'Heures après le départ',
       landfall: 'Atteint la côte vers {{time}}, près de {{position}}',
-      trackClear: 'La trajectoire reste en mer pendant {{duration}}, mais l’enveloppe touche terre',
+      trackClear:
+        'La trajectoire reste en mer pendant {{duration}}, mais la côte est dans l’enveloppe',
       allClear: 'Ni la trajectoire ni l’enveloppe n’atteignent la côte en {{duration}}',
       inshore: 'La source est près de la côte, et la dérive porte vers la terre',
       inland: 'La source est loin dans les terres',
@@ -30,7 +31,7 @@ export const trajectory: typeof english = {
       changeHour: 'Heures avant l’observation',
       landfall: 'À rebours, la trajectoire rencontre la côte vers {{time}}, près de {{position}}',
       trackClear:
-        'Sur {{duration}} à rebours, la trajectoire reste en mer, mais l’enveloppe touche terre',
+        'Sur {{duration}} à rebours, la trajectoire reste en mer, mais la côte est dans l’enveloppe',
       allClear:
         'Sur {{duration}} à rebours, ni la trajectoire ni l’enveloppe ne rencontrent la côte',
       inshore: 'L’observation est près de la côte, et la dérive à rebours mène à terre',

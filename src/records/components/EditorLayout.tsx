@@ -1,11 +1,11 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import { useFormatter } from '@/hooks/useSettings';
 import { EmptyState } from '@/ui/EmptyState';
 import { MainActionBar } from '@/ui/MainActionBar';
-import { GROUP_GAP } from '@/ui/ScrollColumn';
+import { GROUP_GAP, type ScrollHandle } from '@/ui/ScrollColumn';
 import { SplitColumns } from '@/ui/SplitColumns';
 
 type Props = {
@@ -21,13 +21,13 @@ type Props = {
 export function EditorLayout({ inputs, results, recordActions, onCalculate }: Props) {
   const { t } = useFormatter();
   const { hasTwoColumns } = useLayout();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollHandle>(null);
   const inputsHeight = useRef(0);
   const isScrollPending = useRef(false);
 
   function scrollToResults() {
     isScrollPending.current = false;
-    scrollRef.current?.scrollTo({ y: hasTwoColumns ? 0 : inputsHeight.current + GROUP_GAP });
+    scrollRef.current?.scrollToOffset(hasTwoColumns ? 0 : inputsHeight.current + GROUP_GAP);
   }
 
   async function calculateAndScroll() {

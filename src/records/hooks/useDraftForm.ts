@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type * as z from 'zod/mini';
 
@@ -11,8 +11,8 @@ import { hideToast, showToast } from '@/ui/toast';
 export type DraftForm = UseFormReturn<DraftValues>;
 
 /** Calls `listener` after each change of the draft, without rendering the caller. */
-export function useDraftListener(
-  { subscribe }: Pick<DraftForm, 'subscribe'>,
+export function useDraftListener<Values extends FieldValues>(
+  { subscribe }: Pick<UseFormReturn<Values>, 'subscribe'>,
   listener: () => void,
 ): void {
   const onChange = useEffectEvent(listener);
@@ -68,11 +68,11 @@ export function useDraftForm<Input extends object>(
 
   /** Resolves to the parsed input; or shows every problem, focuses the first and resolves to null. */
   async function validateDraft(): Promise<Input | null> {
+    Keyboard.dismiss();
     const { data: input } = schema.safeParse(form.getValues());
     if (input) {
       showParsedRows(input);
       hideToast();
-      Keyboard.dismiss();
       return input;
     }
     await form.trigger();

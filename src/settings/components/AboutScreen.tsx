@@ -35,7 +35,7 @@ export function AboutScreen() {
   const { hues } = useColors();
   return (
     <Screen title={t('about.title')} onBack={router.back}>
-      <ScrollColumn tabIndex={0}>
+      <ScrollColumn isFocusable>
         <View style={styles.identity}>
           <Image
             aria-hidden

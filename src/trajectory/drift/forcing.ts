@@ -1,5 +1,5 @@
 import { getHoursBetween } from '@/measure/time';
-import type { Conditions, TrajectoryInput } from '@/trajectory/schema';
+import { fillDirections, type Conditions, type TrajectoryInput } from '@/trajectory/schema';
 
 import {
   addVectors,
@@ -43,7 +43,7 @@ export function pickConditions<Source extends Record<keyof Conditions, unknown>>
 
 export function listPeriods(input: TrajectoryInput): Period[] {
   return [{ ...input, atH: 0 }, ...input.changes].map((start, index) => ({
-    ...pickConditions(start),
+    ...fillDirections(pickConditions(start)),
     fromH: start.atH,
     toH: input.changes[index]?.atH ?? input.durationH,
   }));

@@ -11,8 +11,8 @@ export type SketchStyle = { colors: SketchColors; fontSize: number; formatter: F
 
 export const PRINT_COLORS: SketchColors = {
   sea: '#ffffff',
-  land: '#dcdcdc',
-  shore: '#666666',
+  land: '#b8b8b8',
+  shore: '#333333',
   grid: '#bbbbbb',
   label: '#000000',
   gridLabel: '#444444',

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -11,6 +11,7 @@ import {
 import { useColors } from '@/hooks/useColors';
 import { AppText, typography } from '@/ui/AppText';
 import { MIN_TARGET } from '@/ui/layout';
+import { RevealContext } from '@/ui/ScrollColumn';
 
 export type InputBoxProps = TextInputProps & {
   inputRef?: Ref<TextInput>;
@@ -39,11 +40,13 @@ export function InputBox({
   ...props
 }: InputBoxProps) {
   const colors = useColors();
+  const revealView = use(RevealContext);
+  const box = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.accent : colors.inset;
   const borderColor = isInvalid ? colors.danger : restingColor;
   return (
-    <View style={[styles.box, { backgroundColor: colors.inset, borderColor }, boxStyle]}>
+    <View ref={box} style={[styles.box, { backgroundColor: colors.inset, borderColor }, boxStyle]}>
       <TextInput
         ref={inputRef}
         aria-invalid={isInvalid}
@@ -56,6 +59,8 @@ export function InputBox({
         {...props}
         onFocus={(event) => {
           setIsFocused(true);
+          // The system scrolls just far enough to show the input, which hides the error under it.
+          if (isInvalid && box.current) revealView?.(box.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
