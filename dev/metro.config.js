@@ -1,4 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '..')] };
+const phoneConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [phoneConfig.projectRoot];
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+
+module.exports = config;

@@ -22,7 +22,7 @@ import type { Range } from '@/measure/range';
 import { convertUnit, type UnitId } from '@/measure/units';
 
 import { createTimeFormats } from './timeFormats';
-import { getTranslator, type Language } from './translate';
+import { getTranslator, TRANSLATIONS, type Language } from './translate';
 
 const SEPARATORS: Record<Language, Separators> = {
   en: { decimal: '.', group: ',' },
@@ -33,7 +33,7 @@ const SEPARATORS: Record<Language, Separators> = {
 export function createFormatter(language: Language, unitSystem: UnitSystem) {
   const t = getTranslator(language);
   const separators = SEPARATORS[language];
-  const units = t('units', { returnObjects: true });
+  const { units } = TRANSLATIONS[language];
 
   const formatNumber = (value: number, precision: Precision) =>
     formatDecimal(value, precision, separators);

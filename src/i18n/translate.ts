@@ -20,6 +20,8 @@ export const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
   { value: 'fr', label: 'Français' },
 ];
 
+export const TRANSLATIONS = { en, fr };
+
 const instance = createInstance();
 void instance.init({
   lng: 'en',

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { addHours } from '@/measure/time';
 import { forecastDrift } from '@/trajectory/drift/forecast';
 import { measureSpread, outlinePositions } from '@/trajectory/drift/spread';
+import { fillDirections } from '@/trajectory/schema';
 
 import { createNumberArbitrary } from '../support/arbitraries';
 import { measureGreatCircleNm } from '../support/distance';
@@ -62,7 +63,7 @@ it('returns to the start when run backward from the end', () => {
       const change = input.changes[0]!;
       const backward = forecastDrift({
         ...input,
-        ...change,
+        ...fillDirections(change),
         lat,
         lon,
         isBackward: true,

@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useFormatter } from '@/hooks/useSettings';
 import { useConversion } from '@/convert/hooks/useConversion';
 import type { Position } from '@/measure/position';
+import { Deferred } from '@/ui/Deferred';
 import { PositionTextField } from '@/ui/fields/PositionTextField';
 import { Group } from '@/ui/Group';
 import { Screen } from '@/ui/Screen';
@@ -43,7 +44,9 @@ export function ConvertScreen({ children }: PropsWithChildren) {
           isPosition ? (
             <PositionFormats position={position} />
           ) : (
-            <UnitTable conversion={conversion} />
+            <Deferred>
+              <UnitTable conversion={conversion} />
+            </Deferred>
           )
         }
       />
