@@ -1,4 +1,3 @@
-import { getDeviceLocale } from '@/device/expo/locale';
 import { observedWindSource } from '@/device/observedWind';
 import type { PickedFile, Services } from '@/device/services';
 
@@ -33,7 +32,14 @@ export const browserServices: Services = {
   wind: new Map(Object.entries(WIND_STAND_INS)).get(windName ?? '') ?? observedWindSource,
   pickFile,
   isOnline: async () => navigator.onLine,
-  getLocale: getDeviceLocale,
+  getLocale: () => ({
+    languageCodes: navigator.languages.map((tag) => tag.replace(/-.*/, '')),
+    regionCode: /-([A-Z]{2})\b/.exec(navigator.language)?.[1] ?? null,
+    // A getter, because the browser takes a frame to load its number formats.
+    get decimalMark() {
+      return (1.5).toLocaleString(navigator.language).charAt(1);
+    },
+  }),
   applyAppearance(scheme, backgroundColor) {
     Object.assign(document.documentElement.style, {
       colorScheme: scheme ?? 'light dark',

@@ -3,8 +3,10 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router/react-naviga
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { runBackgroundTasks } from '@/backgroundTasks';
 import { useColors } from '@/hooks/useColors';
 import { useServices } from '@/hooks/useServices';
+import { Deferred } from '@/ui/Deferred';
 import { DialogHost } from '@/ui/DialogHost';
 import { TabBar } from '@/ui/TabBar';
 import { ToastHost } from '@/ui/ToastHost';
@@ -18,10 +20,7 @@ export default function RootLayout() {
   const { storage, shareSheet } = useServices();
 
   useEffect(() => {
-    const timer = setTimeout(async () => {
-      const { runBackgroundTasks } = await import('@/backgroundTasks');
-      await runBackgroundTasks(storage, shareSheet);
-    }, BACKGROUND_DELAY_MS);
+    const timer = setTimeout(() => runBackgroundTasks(storage, shareSheet), BACKGROUND_DELAY_MS);
     return () => clearTimeout(timer);
   }, [storage, shareSheet]);
 
@@ -37,8 +36,10 @@ export default function RootLayout() {
         <Tabs.Screen name="dispersant" />
         <Tabs.Screen name="settings" />
       </Tabs>
-      <ToastHost />
-      <DialogHost />
+      <Deferred>
+        <ToastHost />
+        <DialogHost />
+      </Deferred>
     </ThemeProvider>
   );
 }

@@ -16,7 +16,7 @@ import {
   formatPlanName,
   listVesselWarnings,
 } from './vesselFigures';
-import { getDoseLpha, type Target, type VesselPlan } from './vesselPlan';
+import { getDoseLpha, hasWarning, type Target, type VesselPlan } from './vesselPlan';
 
 /** `1:20 on 100 µm of oil` */
 export function formatTarget(
@@ -52,7 +52,7 @@ export function describePlan(
 ) {
   const { t } = formatter;
   const [firstPlan] = vessels;
-  const problemCount = vessels.filter((plan) => plan.isOverCapacity || plan.isSpeedUnusual).length;
+  const problemCount = vessels.filter(hasWarning).length;
   const target = formatTarget(input, formatter);
   const problems = problemCount > 0 ? [t('dispersant.problemCount', { count: problemCount })] : [];
   const settings =

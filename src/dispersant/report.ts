@@ -23,6 +23,7 @@ import {
 } from './figures';
 import { createSkipperPage } from './skipperPage';
 import { createVesselFigures, formatOptionalAmount, formatPlanName } from './vesselFigures';
+import { hasWarning } from './vesselPlan';
 
 function createFleetTable({ vessels }: DispersantOutcome, formatter: Formatter): Block[] {
   const { t, appendUnit, formatAmount, formatNumber } = formatter;
@@ -56,7 +57,7 @@ function createFleetTable({ vessels }: DispersantOutcome, formatter: Formatter):
       hours,
       dispersant,
     ];
-    const mark = plan.isOverCapacity || plan.isSpeedUnusual ? ' (!)' : '';
+    const mark = hasWarning(plan) ? ' (!)' : '';
     return {
       cells: [formatPlanName(plan, formatter) + mark, ...amounts.map(({ value }) => value)],
     };

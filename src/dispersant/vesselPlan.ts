@@ -28,6 +28,10 @@ export type VesselPlan = {
   workableSpeedKn: number | null;
 };
 
+export function hasWarning({ isOverCapacity, isSpeedUnusual }: VesselPlan): boolean {
+  return isOverCapacity || isSpeedUnusual;
+}
+
 function getAreaRateM2pm(swathM: number, speedKn: number): number {
   return swathM * speedKn * METRES_PER_MINUTE_PER_KNOT;
 }

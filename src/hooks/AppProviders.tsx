@@ -23,10 +23,7 @@ function SettingsProvider({ children }: PropsWithChildren) {
   );
 
   const { language, unitSystem, appearance } = settings;
-  const formatter = useMemo(() => {
-    const isCommaGrouping = language === 'en' && locale.decimalMark === '.';
-    return { ...createFormatter(language, unitSystem), numberSyntax: { isCommaGrouping } };
-  }, [language, unitSystem, locale]);
+  const formatter = useMemo(() => createFormatter(language, unitSystem), [language, unitSystem]);
 
   const deviceTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = PALETTES[appearance === 'automatic' ? deviceTheme : appearance];

@@ -1,15 +1,12 @@
 import { createContext } from 'react';
 
 import type { Formatter } from '@/i18n/formatter';
-import type { NumberSyntax } from '@/measure/parseNumber';
 
 import type { Settings } from './settingsStore';
 import { useRequiredContext } from './useRequiredContext';
 
 export const SettingsContext = createContext<Settings | null>(null);
-export const FormatterContext = createContext<(Formatter & { numberSyntax: NumberSyntax }) | null>(
-  null,
-);
+export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useSettings() {
   return useRequiredContext(SettingsContext);

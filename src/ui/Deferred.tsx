@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Mounts `children` after the first frame, so that what stands above them is painted sooner. */
+/** Mounts `children` after the first frame, so that the rest is painted sooner. */
 export function Deferred({ children }: PropsWithChildren) {
   const [isMounted, setIsMounted] = useState(false);
   useEffect(() => {

@@ -46,6 +46,7 @@ export function ScrollColumn({ ref, isFocusable, children }: Props) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       style={layout.fill}
+      contentContainerStyle={styles.container}
     >
       <View ref={content} collapsable={false} style={[layout.column, styles.content]}>
         <RevealContext value={revealView}>{children}</RevealContext>
@@ -54,4 +55,7 @@ export function ScrollColumn({ ref, isFocusable, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: GROUP_GAP, paddingTop: 4, paddingBottom: 24 } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: GROUP_GAP, paddingTop: 4, paddingBottom: 24 },
+});

@@ -29,7 +29,7 @@ export function ConvertScreen({ children }: PropsWithChildren) {
       <SplitColumns
         inputs={
           <>
-            {children}
+            <Deferred>{children}</Deferred>
             <CategoryPicker topic={topic} onChange={setTopic} />
             {isPosition ? (
               <Group footer={t('convert.positionHelp')}>

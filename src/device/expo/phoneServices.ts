@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
@@ -7,7 +8,6 @@ import { observedWindSource } from '@/device/observedWind';
 import type { Services } from '@/device/services';
 
 import { fileStore } from './fileStore';
-import { getDeviceLocale } from './locale';
 import { shareSheet } from './shareSheet';
 
 export const phoneServices: Services = {
@@ -26,7 +26,14 @@ export const phoneServices: Services = {
     return isConnected !== false && isInternetReachable !== false;
   },
 
-  getLocale: getDeviceLocale,
+  getLocale() {
+    const locales = getLocales();
+    return {
+      languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
+      regionCode: locales[0].regionCode,
+      decimalMark: locales[0].decimalSeparator ?? '.',
+    };
+  },
 
   applyAppearance(scheme, backgroundColor) {
     Appearance.setColorScheme(scheme ?? 'unspecified');

@@ -8,9 +8,11 @@ import {
   listPlanWarnings,
   listTotalFigures,
 } from '@/dispersant/figures';
+import { hasWarning } from '@/dispersant/vesselPlan';
 import { useFormatter } from '@/hooks/useSettings';
 import { Answer } from '@/ui/Answer';
 import { layout } from '@/ui/layout';
+import { LongList } from '@/ui/LongList';
 import { Notice } from '@/ui/Notice';
 import { Tiles } from '@/ui/Tiles';
 
@@ -42,9 +44,13 @@ export const DispersantResult = memo(function DispersantResult({
       {listPlanWarnings(outcome, formatter).map((text) => (
         <Notice key={text} text={text} tone={outcome.totals ? 'warning' : 'accent'} />
       ))}
-      {outcome.vessels.map((plan) => (
-        <VesselResult key={plan.index} plan={plan} />
-      ))}
+      <LongList
+        items={outcome.vessels}
+        label={t('dispersant.vessels')}
+        testID="result.vessels"
+        revealedIndex={outcome.vessels.findIndex(hasWarning)}
+        renderItem={(plan) => <VesselResult key={plan.index} plan={plan} />}
+      />
       <Notice
         tone="accent"
         text={`${t('dispersant.theoretical')} ${t('dispersant.noAuthorisation')}`}

@@ -7,6 +7,7 @@ import { isBlankVessel, MAX_VESSEL_COUNT, type Vessel } from '@/dispersant/schem
 import { formatVesselName, summarizeVessel } from '@/dispersant/vesselFigures';
 import { useFormatter } from '@/hooks/useSettings';
 import { DraftQuantityField } from '@/records/components/DraftFields';
+import { RowCards } from '@/records/components/RowCards';
 import { useRecords } from '@/records/hooks/useRecords';
 import { useRows } from '@/records/hooks/useRows';
 import { createId } from '@/records/recordId';
@@ -72,9 +73,14 @@ export function FleetFields() {
 
   return (
     <>
-      {rows.map((row) => (
-        <VesselCard key={row.id} {...row} isRemovable={rows.length > 1} appendRow={appendRow} />
-      ))}
+      <RowCards
+        path="vessels"
+        rows={rows}
+        label={t('dispersant.vessels')}
+        renderRow={(row) => (
+          <VesselCard key={row.id} {...row} isRemovable={rows.length > 1} appendRow={appendRow} />
+        )}
+      />
       <Group>
         <ActionRow
           icon="add-circle-outline"

@@ -9,6 +9,7 @@ export const common = {
     percent: '{{value}}%',
     retry: 'Try again',
     save: 'Save',
+    section: '{{label}} {{first}} to {{last}}',
     understood: 'Got it',
   },
   tabs: {

@@ -29,6 +29,7 @@ export const dispersant = {
       manual: 'Entered by hand',
     },
     vessel: 'Vessel',
+    vessels: 'Vessels',
     vesselNumber: 'Vessel {{number}}',
     vesselCount_one: '{{count}} vessel',
     vesselCount_other: '{{count}} vessels',

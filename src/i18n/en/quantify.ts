@@ -8,6 +8,7 @@ export const quantify = {
     observed: 'Observation time',
     recordedBy: 'Recorded by',
     slick: 'Slick',
+    slicks: 'Slicks',
     slickNumber: 'Slick {{number}}',
     slickCount_one: '{{count}} slick',
     slickCount_other: '{{count}} slicks',

@@ -57,6 +57,7 @@ export const trajectory = {
       add: 'Add a change',
       addDetail: 'A new wind and current from a given hour',
       title: 'Change',
+      plural: 'Changes',
       titleAt: 'Change at {{hour}}',
       count: 'Changes of wind or current',
     },

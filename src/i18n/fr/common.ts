@@ -11,6 +11,7 @@ export const common: typeof english = {
     percent: '{{value}} %',
     retry: 'Réessayer',
     save: 'Enregistrer',
+    section: '{{label}} {{first}} à {{last}}',
     understood: 'Compris',
   },
   tabs: {

@@ -31,6 +31,7 @@ export const dispersant: typeof english = {
       manual: 'Saisie à la main',
     },
     vessel: 'Navire',
+    vessels: 'Navires',
     vesselNumber: 'Navire {{number}}',
     vesselCount_one: '{{count}} navire',
     vesselCount_other: '{{count}} navires',

@@ -10,6 +10,7 @@ export const quantify: typeof english = {
     observed: 'Heure d’observation',
     recordedBy: 'Saisie par',
     slick: 'Nappe',
+    slicks: 'Nappes',
     slickNumber: 'Nappe {{number}}',
     slickCount_one: '{{count}} nappe',
     slickCount_other: '{{count}} nappes',

@@ -62,6 +62,7 @@ export const trajectory: typeof english = {
       add: 'Ajouter un changement',
       addDetail: 'Autre vent et courant à une heure donnée',
       title: 'Changement',
+      plural: 'Changements',
       titleAt: 'Changement à {{hour}}',
       count: 'Changements de conditions',
     },

@@ -10,6 +10,7 @@ import {
   DraftTextField,
   DraftTimeField,
 } from '@/records/components/DraftFields';
+import { RowCards } from '@/records/components/RowCards';
 import { useRows } from '@/records/hooks/useRows';
 import { ActionRow } from '@/ui/ActionRow';
 import { Group } from '@/ui/Group';
@@ -28,14 +29,19 @@ function SlickCards({ onForecastSlick }: Props) {
     appendRow(createSlickDraft(getValues(`slicks.${rows.length - 1}.sizeMode`)));
   return (
     <>
-      {rows.map((row) => (
-        <SlickCard
-          key={row.id}
-          {...row}
-          isOnlySlick={rows.length === 1}
-          onForecastSlick={onForecastSlick}
-        />
-      ))}
+      <RowCards
+        path="slicks"
+        rows={rows}
+        label={t('quantify.slicks')}
+        renderRow={(row) => (
+          <SlickCard
+            key={row.id}
+            {...row}
+            isOnlySlick={rows.length === 1}
+            onForecastSlick={onForecastSlick}
+          />
+        )}
+      />
       <Group>
         <ActionRow
           icon="add-circle-outline"

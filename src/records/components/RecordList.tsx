@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState } from 'react';
+import { lazy, startTransition, Suspense, useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
@@ -21,10 +21,16 @@ import { MODULE_ICONS } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
 import { MainActionBar } from '@/ui/MainActionBar';
 import { Screen } from '@/ui/Screen';
+import { ScrollColumn } from '@/ui/ScrollColumn';
 import { StorageNotice } from '@/ui/StorageNotice';
 
 import { DraftOffers } from './DraftOffers';
-import { RecordRows, type Summarizer } from './RecordRows';
+import type { RecordRows as RecordRowsType, Summarizer } from './RecordRows';
+
+// The rows bring in the gesture and animation libraries, so the screen is painted before them.
+const RecordRows = lazy(async () => ({
+  default: (await import('./RecordRows')).RecordRows,
+})) as typeof RecordRowsType;
 
 const SEARCH_FROM_RECORD_COUNT = 6;
 
@@ -52,15 +58,17 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
     onPress: openNew,
   } as const;
 
+  const spinner = (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={layout.fill} />
+  );
+  const notices = (
+    <>
+      <StorageNotice definition={getStoreDefinition(kind)} />
+      <DraftOffers kindName={kind.name} />
+    </>
+  );
+
   function renderEmptyState() {
-    if (!isLoaded)
-      return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.accent}
-          style={layout.fill}
-        />
-      );
     if (records.length > 0)
       return (
         <EmptyState icon="search" title={t('records.noMatch')} text={t('records.noMatchText')} />
@@ -90,18 +98,23 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
           />
         </View>
       )}
-      <RecordRows
-        kind={kind}
-        records={matches}
-        summarizeRecord={summarizeRecord}
-        emptyState={renderEmptyState()}
-        header={
-          <>
-            <StorageNotice definition={getStoreDefinition(kind)} />
-            <DraftOffers kindName={kind.name} />
-          </>
-        }
-      />
+      {!isLoaded && spinner}
+      {isLoaded && matches.length === 0 && (
+        <ScrollColumn>
+          {notices}
+          {renderEmptyState()}
+        </ScrollColumn>
+      )}
+      {matches.length > 0 && (
+        <Suspense fallback={spinner}>
+          <RecordRows
+            kind={kind}
+            records={matches}
+            summarizeRecord={summarizeRecord}
+            header={notices}
+          />
+        </Suspense>
+      )}
       {records.length > 0 && <MainActionBar {...newAction} />}
     </Screen>
   );

@@ -18,7 +18,6 @@ type Props<Item extends SavedRecord> = {
   records: Item[];
   summarizeRecord: Summarizer<Item>;
   header: ReactElement;
-  emptyState: ReactElement;
 };
 
 /** A virtualized list that looks like one card. */
@@ -27,7 +26,6 @@ export function RecordRows<Item extends SavedRecord>({
   records,
   summarizeRecord,
   header,
-  emptyState,
 }: Props<Item>) {
   const formatter = useFormatter();
   const backgroundColor = useColors().card;
@@ -63,14 +61,13 @@ export function RecordRows<Item extends SavedRecord>({
         contentContainerStyle={[layout.column, styles.content]}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={emptyState}
       />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: 16 },
+  content: { paddingBottom: 16 },
   header: { gap: 8, marginBottom: 8 },
   row: { overflow: 'hidden' },
   firstRow: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },

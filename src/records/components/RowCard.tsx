@@ -2,15 +2,12 @@ import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { get, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useSettings';
 import type { RowHandle } from '@/records/hooks/useRows';
-import { AppText } from '@/ui/AppText';
+import { DisclosureRow } from '@/ui/DisclosureRow';
 import { Group } from '@/ui/Group';
-import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { layout } from '@/ui/layout';
-import { Touchable } from '@/ui/Touchable';
 
 type Props = PropsWithChildren<{
   row: RowHandle;
@@ -24,9 +21,7 @@ type Props = PropsWithChildren<{
 /** One collapsible row of an editor. A row with a problem opens by itself. */
 export function RowCard({ row, title, getSummary, isRemovable = true, onCopy, children }: Props) {
   const { t } = useFormatter();
-  const colors = useColors();
   const { id, index, path, isExpanded, setExpanded, removeRow } = row;
-  const summary = isExpanded ? '' : getSummary();
   const hasProblem = get(useFormState({ name: path }).errors, path) !== undefined;
 
   const expandRow = useEffectEvent(() => setExpanded(id, true));
@@ -37,24 +32,15 @@ export function RowCard({ row, title, getSummary, isRemovable = true, onCopy, ch
   return (
     <Group>
       <View style={styles.header}>
-        <Touchable
-          aria-expanded={isExpanded}
-          testID={`${path}.toggle`}
-          onPress={() => setExpanded(id, !isExpanded)}
-          style={[layout.cell, layout.row, layout.fill, styles.toggle]}
-        >
-          <Icon
-            name={isExpanded ? 'chevron-down' : 'chevron-forward'}
-            color={colors.textFaint}
-            size={18}
+        <View style={layout.fill}>
+          <DisclosureRow
+            title={title}
+            detail={isExpanded ? undefined : getSummary()}
+            testID={`${path}.toggle`}
+            isExpanded={isExpanded}
+            onPress={() => setExpanded(id, !isExpanded)}
           />
-          <View style={layout.fill}>
-            <AppText variant="button" numberOfLines={2}>
-              {title}
-            </AppText>
-            {summary !== '' && <AppText variant="caption">{summary}</AppText>}
-          </View>
-        </Touchable>
+        </View>
         {onCopy && (
           <IconButton
             icon="copy-outline"
@@ -80,5 +66,4 @@ export function RowCard({ row, title, getSummary, isRemovable = true, onCopy, ch
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
-  toggle: { paddingRight: 0 },
 });

@@ -4,6 +4,9 @@ import type { BaseInput, BaseOutcome, RecordKind } from '@/records/kind';
 
 import { useDraftListener, type DraftForm } from './useDraftForm';
 
+/** Lets a keystroke be painted before the figures that follow it. */
+const FOLLOW_DELAY_MS = 80;
+
 /** Identifies the inputs that a calculation depends on. */
 function getSignature(input: BaseInput | undefined): string | null {
   return input ? JSON.stringify({ ...input, name: null, isExercise: null, notes: null }) : null;
@@ -25,6 +28,7 @@ export function useOutcome<Input extends BaseInput, Outcome extends BaseOutcome>
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const currentSignature = useRef<string | null>(null);
   const isFollowing = useRef(false);
+  const followTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const parseDraft = () => kind.inputSchema.safeParse(form.getValues()).data;
 
   /** `scheduleRender` lets an outcome that follows typing render at a lower priority. */
@@ -36,8 +40,7 @@ export function useOutcome<Input extends BaseInput, Outcome extends BaseOutcome>
     if (currentSignature.current === signature) scheduleRender(() => setOutcome(calculated));
   }
 
-  useDraftListener(form, () => {
-    if (currentSignature.current === null && !isFollowing.current) return;
+  function updateOutcome() {
     const input = parseDraft();
     if (getSignature(input) === currentSignature.current) return;
     if (input && isFollowing.current) {
@@ -46,7 +49,14 @@ export function useOutcome<Input extends BaseInput, Outcome extends BaseOutcome>
     }
     currentSignature.current = null;
     setOutcome(null);
+  }
+
+  useDraftListener(form, () => {
+    clearTimeout(followTimer.current);
+    if (isFollowing.current) followTimer.current = setTimeout(updateOutcome, FOLLOW_DELAY_MS);
+    else if (currentSignature.current !== null) updateOutcome();
   });
+  useEffect(() => () => clearTimeout(followTimer.current), []);
 
   const showInitialOutcome = useEffectEvent(() => {
     const input = parseDraft();

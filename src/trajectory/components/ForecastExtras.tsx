@@ -2,6 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useFormatter } from '@/hooks/useSettings';
 import { SwitchField } from '@/records/components/CommonFields';
+import { RowCards } from '@/records/components/RowCards';
 import { useRows } from '@/records/hooks/useRows';
 import { pickConditions } from '@/trajectory/drift/forcing';
 import { MAX_CHANGE_COUNT, type TrajectoryDraft } from '@/trajectory/schema';
@@ -25,9 +26,12 @@ export function ForecastExtras() {
 
   return (
     <>
-      {rows.map((row) => (
-        <ChangeCard key={row.id} {...row} />
-      ))}
+      <RowCards
+        path="changes"
+        rows={rows}
+        label={t('trajectory.changes.plural')}
+        renderRow={(row) => <ChangeCard key={row.id} {...row} />}
+      />
       {hasTide && <TideGroup onRemove={() => form.setValue('tide', null)} />}
       <Group>
         <ActionRow

@@ -1,3 +1,4 @@
+import { useServices } from '@/hooks/useServices';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatEditable } from '@/measure/formatNumber';
 import { parseDirection, parseHours, parseNumber, parseRatio } from '@/measure/parseNumber';
@@ -14,9 +15,14 @@ const PARSERS = {
 export type NumberNotation = keyof typeof PARSERS;
 
 export function useNumberCodec(notation: NumberNotation = 'decimal'): Codec<number> {
-  const { numberSyntax, decimalMark } = useFormatter();
+  const { language, decimalMark } = useFormatter();
+  const { getLocale } = useServices();
   return {
-    parseText: (text) => PARSERS[notation](text, numberSyntax),
+    parseText(text) {
+      const isCommaGrouping =
+        text.includes(',') && language === 'en' && getLocale().decimalMark === '.';
+      return PARSERS[notation](text, { isCommaGrouping });
+    },
     formatValue: (value) => (notation === 'ratio' ? '1:' : '') + formatEditable(value, decimalMark),
   };
 }
