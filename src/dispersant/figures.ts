@@ -138,7 +138,7 @@ export function listPlanWarnings(
   formatter: Formatter,
 ): string[] {
   const { t, formatQuantity } = formatter;
-  if (!totals) return [t('dispersant.noHours')];
+  if (!totals) return [];
   const warnings: string[] = [];
   const omittedNames = vessels
     .filter(({ dispersantM3 }) => dispersantM3 === null)
@@ -153,14 +153,13 @@ export function listPlanWarnings(
   return warnings;
 }
 
-/** Lists every warning. Those of a vessel carry its name. */
-export function listAllWarnings(outcome: DispersantOutcome, formatter: Formatter): string[] {
-  const vesselWarnings = outcome.vessels.flatMap((plan) =>
+/** Lists the warnings of every vessel, each with the vessel's name. */
+export function listFleetWarnings(outcome: DispersantOutcome, formatter: Formatter): string[] {
+  return outcome.vessels.flatMap((plan) =>
     listVesselWarnings(plan, formatter).map((text) =>
       formatFactLine([formatPlanName(plan, formatter), text], formatter),
     ),
   );
-  return [...vesselWarnings, ...listPlanWarnings(outcome, formatter)];
 }
 
 export function formatSourceVolume({ allOil }: OilSummary, { formatRange }: Formatter): string {
@@ -207,7 +206,8 @@ export function listPlanLines(outcome: DispersantOutcome, formatter: Formatter):
     t('dispersant.forTarget', { target: formatTarget(outcome.input, formatter) }),
     ...vesselLines,
     ...figures.map((figure) => formatFigureLine(figure, formatter)),
-    ...listAllWarnings(outcome, formatter),
+    ...listPlanWarnings(outcome, formatter),
+    ...listFleetWarnings(outcome, formatter),
     t('dispersant.noAuthorisation'),
   ];
 }

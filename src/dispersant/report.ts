@@ -16,9 +16,10 @@ import type { Block } from '@/reports/pagination';
 import type { DispersantOutcome } from './calculate';
 import {
   describePlan,
-  listAllWarnings,
   listBalanceFigures,
+  listFleetWarnings,
   listInputFacts,
+  listPlanWarnings,
   listTotalFigures,
 } from './figures';
 import { createSkipperPage } from './skipperPage';
@@ -74,9 +75,10 @@ export function createDispersantReport(outcome: DispersantOutcome, formatter: Fo
     body: [
       createAnswer(headline, details),
       ...tileRows.filter((figures) => figures.length > 0).map((figures) => createTileRow(figures)),
+      ...listPlanWarnings(outcome, formatter).map(createWarning),
       ...createFactTable(listInputFacts(outcome.input, formatter)),
       ...createFleetTable(outcome, formatter),
-      ...listAllWarnings(outcome, formatter).map(createWarning),
+      ...listFleetWarnings(outcome, formatter).map(createWarning),
     ],
     firstPageEnd: [
       createSignatureLine([

@@ -14,7 +14,7 @@ import {
 import {
   getStoredUnit,
   getSystemUnit,
-  getUnitPrecision,
+  selectPrecision,
   type Quantity,
   type UnitSystem,
 } from '@/measure/quantities';
@@ -39,11 +39,14 @@ export function createFormatter(language: Language, unitSystem: UnitSystem) {
     formatDecimal(value, precision, separators);
   const getUnitSymbol = (unit: UnitId) => units[unit].symbol;
 
+  const formatCompassPoint = (degrees: number) =>
+    getCompassPoint(degrees).replaceAll('W', t('direction.westLetter'));
+
   /** Converts `storedValue` to the unit system, and returns its text and its unit apart. */
   function formatAmount(quantity: Quantity, storedValue: number) {
     const unit = getSystemUnit(quantity, unitSystem);
     const value = convertUnit(storedValue, getStoredUnit(quantity), unit);
-    return { value: formatNumber(value, getUnitPrecision(unit)), unit: getUnitSymbol(unit) };
+    return { value: formatNumber(value, selectPrecision(value, unit)), unit: getUnitSymbol(unit) };
   }
 
   return {
@@ -81,8 +84,12 @@ export function createFormatter(language: Language, unitSystem: UnitSystem) {
       t('common.percent', { value: formatNumber(pct, { decimals, significant: 1 }) }),
     formatHours: (hours: number) => `${formatNumber(hours, { decimals: 2 })}\u00a0h`,
     formatRatio: (denominator: number) => `1:${formatNumber(denominator, { decimals: 2 })}`,
-    formatCompassPoint: (degrees: number) =>
-      getCompassPoint(degrees).replaceAll('W', t('direction.westLetter')),
+    formatCompassPoint,
+    /** `from SW`. French elides the article before E and O. */
+    formatFlowDirection(degrees: number, sense: 'from' | 'toward'): string {
+      const point = formatCompassPoint(degrees);
+      return t(/^[EO]/.test(point) ? `direction.${sense}_vowel` : `direction.${sense}`, { point });
+    },
     formatPosition: (position: Position, format: PositionFormat) =>
       formatPosition(position, format, separators.decimal),
     formatSignedPosition: (position: Position) =>

@@ -76,7 +76,8 @@ const PRECISIONS: Partial<Record<UnitId, Precision>> = {
   gpmUS: { decimals: 2, significant: 2, padded: 2 },
 };
 
-/** Returns the precision to which results in `unit` are shown. */
-export function getUnitPrecision(unit: UnitId): Precision {
+/** Returns the precision of a result. Decimals after grouped digits are easy to misread. */
+export function selectPrecision(value: number, unit: UnitId): Precision {
+  if (Math.abs(value) >= 1000) return { decimals: 0 };
   return PRECISIONS[unit] ?? DEFAULT_PRECISION;
 }

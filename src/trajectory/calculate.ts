@@ -34,6 +34,11 @@ export function isBeyondShore({ contact }: TrajectoryOutcome, elapsedH: number):
   return contact !== null && elapsedH > contact.elapsedH;
 }
 
+/** Lists the point at which the track reaches the shore, if it does. */
+export function listLandfalls({ contact, result }: TrajectoryOutcome): Contact[] {
+  return contact && result.shore.status === 'landfall' ? [contact] : [];
+}
+
 export async function calculateTrajectory(input: TrajectoryInput): Promise<TrajectoryOutcome> {
   const shoreline = await loadShoreline();
   const forecast = forecastDrift(input);

@@ -4,7 +4,7 @@ import { formatFactLine, formatFigureLine, type Fact } from '@/reports/figures';
 
 import type { TrajectoryOutcome } from './calculate';
 import { getWindageRange } from './drift/assumptions';
-import { createSpreadFigure, getRunKey, listMotionFigures, listPositionFigures } from './figures';
+import { createEndFigure, createSpreadFigure, getRunKey, listMotionFigures } from './figures';
 import type { TrajectoryInput } from './schema';
 import { describeShore } from './shoreText';
 
@@ -70,14 +70,17 @@ export function listForecastLines(outcome: TrajectoryOutcome, formatter: Formatt
   const { headline, details } = describeShore(input, result.shore, formatter);
   const figures = [
     ...listMotionFigures(outcome, formatter),
-    ...listPositionFigures(outcome, formatter).filter(({ id }) => id === 'end'),
     createSpreadFigure(outcome, formatter),
   ];
+  const { label, note = '' } = createEndFigure(outcome, formatter);
   return [
     ...listWarnings(outcome, formatter),
     `${headline}.`,
     ...details,
-    ...figures.map((figure) => formatFigureLine(figure, formatter)),
-    ...listInputFacts(input, formatter).map((fact) => formatFactLine(fact, formatter)),
+    `${formatFactLine([label, note], formatter)}.`,
+    figures.map((figure) => `${formatFigureLine(figure, formatter)}.`).join(' '),
+    listInputFacts(input, formatter)
+      .map((fact) => `${formatFactLine(fact, formatter)}.`)
+      .join(' '),
   ];
 }

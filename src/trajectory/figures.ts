@@ -4,7 +4,7 @@ import type { Position } from '@/measure/position';
 import { addHours } from '@/measure/time';
 import type { Figure } from '@/reports/figures';
 
-import { isBeyondShore, type TrajectoryOutcome } from './calculate';
+import { isBeyondShore, listLandfalls, type TrajectoryOutcome } from './calculate';
 import { getTimeSign } from './drift/forcing';
 import { getDistanceNm, isStationary } from './drift/forecast';
 import { measureSpread } from './drift/spread';
@@ -46,7 +46,7 @@ function listVelocityFigures(
   { result, forecast }: TrajectoryOutcome,
   formatter: Formatter,
 ): Figure[] {
-  const { t, formatAmount, formatCompassPoint } = formatter;
+  const { t, formatAmount, formatFlowDirection } = formatter;
   const label = t(forecast.isVarying ? 'trajectory.speedMadeGood' : 'trajectory.driftSpeed');
   if (isStationary(result.driftKn))
     return [{ id: 'driftKn', label, value: t('trajectory.stationary'), isWide: true }];
@@ -57,7 +57,7 @@ function listVelocityFigures(
       label: t(forecast.isVarying ? 'trajectory.headingMadeGood' : 'trajectory.heading'),
       value: formatDirection(result.headingDeg),
       unit: t('direction.trueLetter'),
-      note: t('direction.toward', { point: formatCompassPoint(result.headingDeg) }),
+      note: formatFlowDirection(result.headingDeg, 'toward'),
     },
   ];
 }
@@ -95,25 +95,31 @@ export function createSpreadFigure(
   return { id: 'spread', label: t('trajectory.spread'), value, unit: along.unit };
 }
 
-/** Lists the end position and, if the track reaches it, the shore. */
+function formatBothWays(position: Position, { formatPosition, formatSignedPosition }: Formatter) {
+  return {
+    value: formatSignedPosition(position),
+    note: formatPosition(position, 'dm'),
+    isWide: true,
+  };
+}
+
+export function createEndFigure(outcome: TrajectoryOutcome, formatter: Formatter): Figure {
+  const { t } = formatter;
+  const { input, forecast } = outcome;
+  const label = `${t(`${getRunKey(input)}.end`)}, ${formatRunTime(input, input.durationH, formatter)}`;
+  const figure = { id: 'end', label, ...formatBothWays(forecast.end, formatter) };
+  return isBeyondShore(outcome, input.durationH)
+    ? { ...figure, note: `${figure.note}, ${t('trajectory.beyondShore')}` }
+    : figure;
+}
+
+/** Lists the shore, if the track reaches it, and the end position. */
 export function listPositionFigures(outcome: TrajectoryOutcome, formatter: Formatter): Figure[] {
-  const { t, formatPosition, formatSignedPosition } = formatter;
-  const { input, result, forecast, contact } = outcome;
-
-  function createFigure(id: string, label: string, position: Position): Figure {
-    return {
-      id,
-      label,
-      value: formatSignedPosition(position),
-      note: formatPosition(position, 'dm'),
-      isWide: true,
-    };
-  }
-
-  const endLabel = `${t(`${getRunKey(input)}.end`)}, ${formatRunTime(input, input.durationH, formatter)}`;
-  const end = createFigure('end', endLabel, forecast.end);
-  if (isBeyondShore(outcome, input.durationH))
-    end.note = `${end.note}, ${t('trajectory.beyondShore')}`;
-  const hasLandfall = contact !== null && result.shore.status === 'landfall';
-  return hasLandfall ? [createFigure('shore', t('trajectory.shorePoint'), contact), end] : [end];
+  const label = formatter.t('trajectory.shorePoint');
+  const landfalls = listLandfalls(outcome).map((position) => ({
+    id: 'shore',
+    label,
+    ...formatBothWays(position, formatter),
+  }));
+  return [...landfalls, createEndFigure(outcome, formatter)];
 }

@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/useSettings';
 
 import { Button } from './Button';
 import { dialogState, type OpenDialog } from './dialog';
-import { DialogOptions } from './DialogOptions';
+import { DialogButtons, DialogOptions } from './DialogOptions';
 
 /** Shows the one dialog: within a thumb's reach on a phone, centred on a tablet. */
 export function DialogHost() {
@@ -39,6 +39,7 @@ export function DialogHost() {
         >
           <ModuleContext value={dialog.module}>
             <DialogOptions dialog={dialog} />
+            {!dialog.layout && <DialogButtons dialog={dialog} />}
             <Button
               label={t(dialog.options.length > 0 ? 'common.cancel' : 'common.close')}
               testID="action.cancel"

@@ -10,8 +10,9 @@ import { CARD_PADDING, layout } from './layout';
 import { OptionRow } from './OptionRow';
 import { Touchable } from './Touchable';
 
-function ButtonOptions({ options, close }: OpenDialog) {
-  return options.map(({ label, testID, isDestructive }, index) => (
+/** Stays outside the scrolling content, so that a long message cannot hide it. */
+export function DialogButtons({ dialog: { options, close } }: { dialog: OpenDialog }) {
+  const buttons = options.map(({ label, testID, isDestructive }, index) => (
     <Button
       key={testID}
       label={label}
@@ -22,6 +23,7 @@ function ButtonOptions({ options, close }: OpenDialog) {
       onPress={() => close(index)}
     />
   ));
+  return <View style={styles.buttons}>{buttons}</View>;
 }
 
 function GridOptions({ options, close }: OpenDialog) {
@@ -58,7 +60,7 @@ function GridOptions({ options, close }: OpenDialog) {
 
 /** The scrolling content of the dialog. A list is virtualized: it may hold every saved record. */
 export function DialogOptions({ dialog }: { dialog: OpenDialog }) {
-  const { title, message, options, close, layout: optionLayout = 'buttons' } = dialog;
+  const { title, message, options, close, layout: optionLayout } = dialog;
   return (
     <FlatList
       style={styles.list}
@@ -76,7 +78,6 @@ export function DialogOptions({ dialog }: { dialog: OpenDialog }) {
               {message}
             </AppText>
           )}
-          {optionLayout === 'buttons' && <ButtonOptions {...dialog} />}
           {optionLayout === 'grid' && <GridOptions {...dialog} />}
         </View>
       }
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0 },
   header: { gap: 10, paddingHorizontal: CARD_PADDING, paddingTop: CARD_PADDING, paddingBottom: 6 },
   message: { marginBottom: 6 },
+  buttons: { gap: 10, paddingHorizontal: CARD_PADDING, paddingVertical: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   gridCell: { flexGrow: 1, flexBasis: '21%', paddingVertical: 6, borderRadius: 12, borderWidth: 2 },
 });

@@ -1,22 +1,10 @@
-import {
-  createContext,
-  useCallback,
-  useImperativeHandle,
-  useRef,
-  type PropsWithChildren,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
+import { createFieldNavigator, FieldNavigatorContext } from './fieldNavigator';
 import { layout } from './layout';
 
 export const GROUP_GAP = 20;
-
-/** Leaves room above a revealed view for its label and for a toast. */
-const REVEAL_OFFSET = 120;
-
-/** Scrolls the enclosing column so that `view` is near its top, clear of the keyboard. */
-export const RevealContext = createContext<((view: View) => void) | null>(null);
 
 export type ScrollHandle = { scrollToOffset(y: number): void };
 
@@ -28,28 +16,23 @@ type Props = PropsWithChildren<{
 
 /** A scrolling column of groups, in which a tap reaches its target while the keyboard is open. */
 export function ScrollColumn({ ref, isFocusable, children }: Props) {
-  const scrollView = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  useImperativeHandle(ref, () => ({ scrollToOffset: (y) => scrollView.current?.scrollTo({ y }) }));
-
-  const revealView = useCallback((view: View) => {
-    if (!content.current) return;
-    view.measureLayout(content.current, (_x, y) =>
-      scrollView.current?.scrollTo({ y: Math.max(y - REVEAL_OFFSET, 0) }),
-    );
-  }, []);
+  const [fieldNavigator] = useState(createFieldNavigator);
+  const { scrollViewRef, contentRef } = fieldNavigator;
+  useImperativeHandle(ref, () => ({
+    scrollToOffset: (y) => scrollViewRef.current?.scrollTo({ y }),
+  }));
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       tabIndex={isFocusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       style={layout.fill}
       contentContainerStyle={styles.container}
     >
-      <View ref={content} collapsable={false} style={[layout.column, styles.content]}>
-        <RevealContext value={revealView}>{children}</RevealContext>
+      <View ref={contentRef} collapsable={false} style={[layout.column, styles.content]}>
+        <FieldNavigatorContext value={fieldNavigator}>{children}</FieldNavigatorContext>
       </View>
     </ScrollView>
   );

@@ -44,7 +44,7 @@ export function ToastHost() {
             { backgroundColor: colors.card, borderColor: colors[toast.tone] },
           ]}
         >
-          <View style={layout.row}>
+          <View style={[layout.row, layout.shrink]}>
             <Icon name={TONE_ICONS[toast.tone]} color={colors[toast.tone]} />
             <AppText variant="strong" style={layout.shrink}>
               {toast.text}
@@ -68,6 +68,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     maxWidth: '100%',
     gap: 10,
     padding: 14,

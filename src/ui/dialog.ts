@@ -17,8 +17,8 @@ export type DialogOption<Value> = {
 export type DialogRequest<Value> = {
   title: string;
   message?: string;
-  /** Defaults to `buttons`. */
-  layout?: 'buttons' | 'list' | 'grid';
+  /** Without a layout, the options are buttons. */
+  layout?: 'list' | 'grid';
   /** A dismiss button is always added. */
   options: DialogOption<Value>[];
 };

@@ -1,10 +1,12 @@
 import { proxy, ref } from 'valtio';
 
+import type { Tone } from '@/hooks/useColors';
+
 import type { Action } from './Button';
 
-export type Toast = { text: string; tone: 'success' | 'warning' | 'danger'; action?: Action };
+export type Toast = { text: string; tone: Tone; action?: Action };
 
-const DURATIONS_MS = { success: 2000, warning: 5000, danger: 10_000 };
+const DURATIONS_MS = { success: 2000, accent: 5000, warning: 5000, danger: 10_000 };
 
 export const toastState = proxy<{ current: Toast | null }>({ current: null });
 

@@ -89,3 +89,10 @@ test('does not keep the first digit of an invalid default', async ({ app }) => {
   await app.openNewEditor('trajectory');
   await app.expectValues({ windagePct: '3' });
 });
+
+test('moves to the next field on screen with the return key', async ({ app }) => {
+  await app.openNewEditor('trajectory');
+  await app.tap('action.pastePosition');
+  await app.locate('position.text').press('Enter');
+  await expect(app.locate('startUtc')).toBeFocused();
+});

@@ -102,7 +102,9 @@ test('flags a change at the same hour as another, and one past the end', async (
 
 test('gives the steady forecast again once the tide is removed', async ({ app }) => {
   await app.openNewEditor('trajectory', CURRENT_ONLY_DRIFT);
-  await app.tap('action.addTide', 'action.calculate', 'action.removeTide');
+  await app.tap('action.addTide');
+  await app.fillFields({ 'tide.peakKn': 2 });
+  await app.tap('action.calculate', 'action.removeTide');
   await app.calculate();
   await app.expectTexts({ 'result.end': '45.0000, -4.7643' });
 });
@@ -136,6 +138,13 @@ test('moves the slick when the slider is pressed', async ({ app }) => {
     'slider.time': 'H+5, 8 Jan 03:00 UTC',
     'slider.position': '45.0000°N 4.8821°W',
   });
+});
+
+test('keeps the slider in place when Calculate is tapped again', async ({ app }) => {
+  await app.openNewEditor('trajectory', CURRENT_ONLY_DRIFT);
+  await app.calculate();
+  await app.tap('action.previousHour', 'action.calculate', 'action.previousHour');
+  await app.expectTexts({ 'slider.time': /^H\+8,/ });
 });
 
 test('states the landfall in the result, the PDF and the list', async ({ app }) => {

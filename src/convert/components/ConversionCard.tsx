@@ -40,6 +40,7 @@ export function ConversionCard({ conversion }: { conversion: Conversion }) {
       <View style={[layout.panel, styles.card]}>
         <EntryInput
           {...NUMERIC_INPUT}
+          returnKeyType={category === 'oil' ? 'next' : 'done'}
           aria-label={t('convert.value')}
           binding={valueBinding}
           codec={codec}

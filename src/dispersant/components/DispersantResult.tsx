@@ -42,8 +42,9 @@ export const DispersantResult = memo(function DispersantResult({
         ]}
       />
       {listPlanWarnings(outcome, formatter).map((text) => (
-        <Notice key={text} text={text} tone={outcome.totals ? 'warning' : 'accent'} />
+        <Notice key={text} text={text} />
       ))}
+      {!outcome.totals && <Notice tone="accent" text={t('dispersant.noHours')} />}
       <LongList
         items={outcome.vessels}
         label={t('dispersant.vessels')}

@@ -61,14 +61,15 @@ function EarlierVesselRow({ onPick }: { onPick: (vessel: Vessel) => void }) {
 export function FleetFields() {
   const { t } = useFormatter();
   const { getValues } = useFormContext();
-  const { rows, appendRow } = useRows('vessels', MAX_VESSEL_COUNT);
+  const { rows, appendRow, replaceRow } = useRows('vessels', MAX_VESSEL_COUNT);
   const hasSavedOperations = useRecords(DISPERSANT_KIND).records.length > 0;
   const [hasStock, setHasStock] = useState(() => getValues('stockL') !== null);
 
   function addEarlierVessel(vessel: Vessel) {
     const lastRow = rows.at(-1);
-    if (lastRow && isBlankVessel(getValues(lastRow.path))) lastRow.removeRow(lastRow.index);
-    appendRow({ ...vessel, id: createId() });
+    const copy = { ...vessel, id: createId() };
+    if (lastRow && isBlankVessel(getValues(lastRow.path))) replaceRow(lastRow.index, copy);
+    else appendRow(copy);
   }
 
   return (
@@ -86,7 +87,7 @@ export function FleetFields() {
           icon="add-circle-outline"
           label={t('dispersant.addVessel')}
           testID="action.addVessel"
-          onPress={() => appendRow(createVesselDraft())}
+          onPress={() => appendRow(createVesselDraft(), 'name')}
         />
         {hasSavedOperations && <EarlierVesselRow onPick={addEarlierVessel} />}
         {hasStock ? (

@@ -14,6 +14,8 @@ export const fields = {
   direction: {
     from: 'from {{point}}',
     toward: 'toward {{point}}',
+    from_vowel: 'from {{point}}',
+    toward_vowel: 'toward {{point}}',
     pick: '{{name}}: pick a compass point',
     trueLetter: 'T',
     unit: '°T',

@@ -26,6 +26,8 @@ export const records = {
     noResultText: 'Fill in the fields, then tap Calculate.',
     restored: 'Your unsaved changes have been restored.',
     saved: 'Saved',
+    rowRemoved: 'Row removed',
+    undo: 'Undo',
   },
   drafts: {
     offer: '“{{name}}” has unsaved changes from last time.',

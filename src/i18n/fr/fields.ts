@@ -15,7 +15,9 @@ export const fields: typeof english = {
   },
   direction: {
     from: 'du {{point}}',
-    toward: 'vers {{point}}',
+    toward: 'vers le {{point}}',
+    from_vowel: 'de l’{{point}}',
+    toward_vowel: 'vers l’{{point}}',
     pick: '{{name}} : choisir sur la rose des vents',
     trueLetter: 'V',
     unit: '°V',

@@ -28,6 +28,8 @@ export const records: typeof english = {
     noResultText: 'Remplissez les champs, puis touchez Calculer.',
     restored: 'Vos modifications non enregistrées ont été restaurées.',
     saved: 'Enregistré',
+    rowRemoved: 'Ligne retirée',
+    undo: 'Rétablir',
   },
   drafts: {
     offer: '« {{name}} » a des modifications non enregistrées.',

@@ -25,8 +25,12 @@ function SlickCards({ onForecastSlick }: Props) {
   const { t } = useFormatter();
   const { getValues } = useFormContext();
   const { rows, appendRow } = useRows('slicks', MAX_SLICK_COUNT);
-  const addSlick = () =>
-    appendRow(createSlickDraft(getValues(`slicks.${rows.length - 1}.sizeMode`)));
+
+  function addSlick() {
+    const sizeMode = getValues(`slicks.${rows.length - 1}.sizeMode`);
+    appendRow(createSlickDraft(sizeMode), sizeMode === 'box' ? 'lengthKm' : 'areaKm2');
+  }
+
   return (
     <>
       <RowCards

@@ -20,7 +20,7 @@ export type RowHandle = {
 export function useRows(path: string, maxRowCount: number) {
   const { t } = useFormatter();
   const { getValues } = useFormContext();
-  const { fields, append, remove } = useFieldArray({ name: path, keyName: 'key' });
+  const { fields, insert, remove, update } = useFieldArray({ name: path, keyName: 'key' });
   const [choices, setChoices] = useState<Record<string, boolean>>(() =>
     fields.length > MAX_EXPANDED_ROW_COUNT
       ? Object.fromEntries(fields.map(({ key }) => [key, false]))
@@ -32,22 +32,46 @@ export function useRows(path: string, maxRowCount: number) {
     [],
   );
 
+  const insertRow = useCallback(
+    (index: number, row: object, focusField?: string) => {
+      if (getValues(path).length < maxRowCount)
+        insert(index, row, {
+          shouldFocus: !!focusField,
+          focusName: `${path}.${index}.${focusField}`,
+        });
+      else showToast({ tone: 'warning', text: t('editor.rowLimit', { limit: maxRowCount }) });
+    },
+    [insert, getValues, maxRowCount, path, t],
+  );
+
+  /** Adds `row` last, and focuses its `focusField` if one is given. */
+  const appendRow = useCallback(
+    (row: object, focusField?: string) => insertRow(getValues(path).length, row, focusField),
+    [insertRow, getValues, path],
+  );
+
+  const removeRow = useCallback(
+    (index: number) => {
+      const row = getValues(`${path}.${index}`);
+      remove(index);
+      const action = {
+        label: t('editor.undo'),
+        testID: 'action.undo',
+        onPress: () => insertRow(index, row),
+      };
+      showToast({ tone: 'accent', text: t('editor.rowRemoved'), action });
+    },
+    [remove, insertRow, getValues, path, t],
+  );
+
   const rows = fields.map(({ key }, index): RowHandle => ({
     id: key,
     index,
     path: `${path}.${index}`,
     isExpanded: choices[key] ?? index >= fields.length - MAX_EXPANDED_ROW_COUNT,
     setExpanded,
-    removeRow: remove,
+    removeRow,
   }));
 
-  const appendRow = useCallback(
-    (row: object) => {
-      if (getValues(path).length < maxRowCount) append(row, { shouldFocus: false });
-      else showToast({ tone: 'warning', text: t('editor.rowLimit', { limit: maxRowCount }) });
-    },
-    [append, getValues, maxRowCount, path, t],
-  );
-
-  return { rows, appendRow };
+  return { rows, appendRow, replaceRow: update };
 }

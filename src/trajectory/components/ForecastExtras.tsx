@@ -21,7 +21,7 @@ export function ForecastExtras() {
 
   function addChange() {
     const draft = form.getValues() as TrajectoryDraft;
-    appendRow({ atH: null, ...pickConditions(draft.changes.at(-1) ?? draft) });
+    appendRow({ atH: null, ...pickConditions(draft.changes.at(-1) ?? draft) }, 'atH');
   }
 
   return (

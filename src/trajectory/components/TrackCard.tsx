@@ -30,11 +30,11 @@ export function TrackCard({ outcome }: { outcome: TrajectoryOutcome }) {
   const { forecast } = outcome;
   const width = useLayout().cardWidth;
   const [camera, setCamera] = useState(FITTED_CAMERA);
-  const [pickedFix, setPickedFix] = useState<Fix | null>(null);
-  const lastFixAfloat = forecast.fixes
-    .filter(({ elapsedH }) => !isBeyondShore(outcome, elapsedH))
-    .at(-1);
-  const fix = pickedFix ?? lastFixAfloat ?? forecast.start;
+  const afloatCount = forecast.fixes.filter(
+    ({ elapsedH }) => !isBeyondShore(outcome, elapsedH),
+  ).length;
+  const [fixIndex, setFixIndex] = useState(afloatCount - 1);
+  const fix = forecast.fixes[fixIndex] ?? forecast.end;
 
   const viewport = useMemo(
     () => createViewport(forecast, { width, height: Math.min(width, MAX_HEIGHT) }, camera),
@@ -46,7 +46,7 @@ export function TrackCard({ outcome }: { outcome: TrajectoryOutcome }) {
   );
 
   function moveSlick(nextFix: Fix) {
-    setPickedFix(nextFix);
+    setFixIndex(forecast.fixes.indexOf(nextFix));
     if (!isInView(viewport, viewport.projectPoint(convertToPoint(nextFix))))
       setCamera({ ...camera, center: nextFix });
   }

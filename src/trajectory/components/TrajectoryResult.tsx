@@ -65,7 +65,8 @@ export const TrajectoryResult = memo(function TrajectoryResult({
         ))}
         <Tiles figures={figures} />
       </View>
-      <TrackCard outcome={outcome} />
+      {/* The key resets the zoom and the slider when a hemisphere flip moves the source. */}
+      <TrackCard key={`${outcome.input.lat},${outcome.input.lon}`} outcome={outcome} />
       <VectorCard outcome={outcome} />
       <FixTable outcome={outcome} />
     </>

@@ -1,6 +1,6 @@
 import { polygonHull } from 'd3-polygon';
 
-import type { Position } from '@/measure/position';
+import { wrapLongitude, type Position } from '@/measure/position';
 import { convertToPoint, listPairs, type Point } from '@/trajectory/geometry';
 
 import type { Fix, Forecast } from './forecast';
@@ -30,7 +30,9 @@ export function outlineSweptArea(forecast: Forecast): Point[][] {
 /** Measures the spread at `fix`, along and across the line from `source`. */
 export function measureSpread(source: Position, fix: Fix) {
   const headingDeg = getHeading(getRhumbLine(source, fix));
-  const offsets = fix.extremes.map((extreme) => getRhumbLine(fix, extreme));
+  const offsets = fix.extremes.map(({ lat, lon }) =>
+    getRhumbLine(fix, { lat, lon: fix.lon + wrapLongitude(lon - fix.lon) }),
+  );
 
   function measureExtent(axis: Vector): number {
     const distances = offsets.map(({ east, north }) => east * axis.east + north * axis.north);

@@ -1,7 +1,7 @@
 import { EXERCISE_MARK, type ExportContext } from '@/reports/figures';
 import { Markup, markup } from '@/reports/markup';
 import { createZip } from '@/reports/zip';
-import { isBeyondShore, type TrajectoryOutcome } from '@/trajectory/calculate';
+import { isBeyondShore, listLandfalls, type TrajectoryOutcome } from '@/trajectory/calculate';
 import { describeSpread, listForecastLines } from '@/trajectory/description';
 import { selectEvenFixes } from '@/trajectory/drift/sampling';
 import { formatRunHour, formatRunTime, getRunKey, getRunUtc } from '@/trajectory/figures';
@@ -94,15 +94,13 @@ function listBasicPlacemarks(outcome: TrajectoryOutcome, context: ExportContext)
 
 function listDetailPlacemarks(outcome: TrajectoryOutcome, context: ExportContext): Placemark[] {
   const { formatter } = context;
-  const { input, result, forecast, contact } = outcome;
-  const landfalls = (contact && result.shore.status === 'landfall' ? [contact] : []).map(
-    (position) => ({
-      name: formatter.t('trajectory.shorePoint'),
-      lines: listShoreLines(outcome, context),
-      styleId: 'shore',
-      geometry: createPointGeometry(position),
-    }),
-  );
+  const { input, forecast } = outcome;
+  const landfalls = listLandfalls(outcome).map((position) => ({
+    name: formatter.t('trajectory.shorePoint'),
+    lines: listShoreLines(outcome, context),
+    styleId: 'shore',
+    geometry: createPointGeometry(position),
+  }));
   const spreads = selectEvenFixes(forecast, MAX_SPREAD_COUNT).flatMap((fix) => {
     const geometry = createSpreadGeometry(fix);
     const name = `${formatter.t('trajectory.spread')} ${formatRunHour(input, fix.elapsedH, formatter)}`;

@@ -11,13 +11,13 @@ export type SketchStyle = { colors: SketchColors; fontSize: number; formatter: F
 
 export const PRINT_COLORS: SketchColors = {
   sea: '#ffffff',
-  land: '#b8b8b8',
-  shore: '#333333',
+  land: '#c4c4c4',
+  shore: '#707070',
   grid: '#bbbbbb',
   label: '#000000',
   gridLabel: '#444444',
   track: '#000000',
-  spread: '#555555',
+  spread: '#777777',
   contact: '#000000',
   wind: '#000000',
   current: '#000000',
@@ -68,7 +68,7 @@ export function drawText(text: string, [x, y]: Point, style: TextStyle): Markup 
   // react-native-svg has no paint-order, so the halo is a second element under the text.
   const halo =
     style.haloColor &&
-    markup`<text ${attributes} fill="none" stroke="${style.haloColor}" stroke-width="3" stroke-linejoin="round" stroke-opacity="0.85">${text}</text>`;
+    markup`<text ${attributes} fill="none" stroke="${style.haloColor}" stroke-width="4" stroke-linejoin="round" stroke-opacity="0.85">${text}</text>`;
   return markup`${halo}<text ${attributes} fill="${style.color}">${text}</text>`;
 }
 

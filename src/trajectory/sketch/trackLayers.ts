@@ -27,10 +27,10 @@ export function drawSpread(
 ) {
   const sweptRings = outlineSweptArea(forecast).map((ring) => projectRing(ring, viewport));
   const endOutline = projectLine(closeRing(outlineSpread(forecast.end)), viewport);
-  return [
-    drawArea(sweptRings, colors.spread, 0.12),
-    drawLines(endOutline, { color: colors.spread, width: 1.5, dashes: '5 4' }),
-  ];
+  return {
+    area: drawArea(sweptRings, colors.spread, 0.16),
+    outline: drawLines(endOutline, { color: colors.spread, width: 1.5, dashes: '5 4' }),
+  };
 }
 
 export function drawTrack(outcome: TrajectoryOutcome, viewport: Viewport, { colors }: SketchStyle) {
@@ -56,7 +56,7 @@ export function drawTrack(outcome: TrajectoryOutcome, viewport: Viewport, { colo
 /** Draws the slick and its spread at `fix`, as a transparent SVG to lay over the chart. */
 export function drawSlickOverlay(fix: Fix, viewport: Viewport, { colors }: SketchStyle): Markup {
   return createSvg(viewport, [
-    drawArea([projectRing(outlineSpread(fix), viewport)], colors.spread, 0.16),
+    drawArea([projectRing(outlineSpread(fix), viewport)], colors.spread, 0.1),
     drawDot(viewport.projectPoint(convertToPoint(fix)), SLICK_RADIUS_PX, 'none', colors.label),
   ]);
 }

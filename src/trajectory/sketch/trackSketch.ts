@@ -1,6 +1,6 @@
 import type { Position } from '@/measure/position';
 import { markup, type Markup } from '@/reports/markup';
-import { isBeyondShore, type TrajectoryOutcome } from '@/trajectory/calculate';
+import { isBeyondShore, listLandfalls, type TrajectoryOutcome } from '@/trajectory/calculate';
 import { selectEvenFixes } from '@/trajectory/drift/sampling';
 import { formatRunHour, getRunKey } from '@/trajectory/figures';
 import {
@@ -33,12 +33,11 @@ type Marker = {
 
 /** Lists the markers in order of importance. */
 function listMarkers(outcome: TrajectoryOutcome, { colors, formatter }: SketchStyle): Marker[] {
-  const { input, forecast, contact, result } = outcome;
+  const { input, forecast } = outcome;
   const formatHour = (elapsedH: number) => formatRunHour(input, elapsedH, formatter);
   const getColor = (elapsedH: number) =>
     isBeyondShore(outcome, elapsedH) ? colors.gridLabel : colors.track;
   const { start, end } = forecast;
-  const landfalls = contact && result.shore.status === 'landfall' ? [contact] : [];
   return [
     {
       position: start,
@@ -46,7 +45,7 @@ function listMarkers(outcome: TrajectoryOutcome, { colors, formatter }: SketchSt
       fill: colors.sea,
       outline: colors.label,
     },
-    ...landfalls.map((position) => ({
+    ...listLandfalls(outcome).map((position) => ({
       position,
       text: formatter.t('trajectory.sketch.shore'),
       fill: colors.contact,
@@ -122,11 +121,13 @@ export function drawTrackSketch(
   const scaleBar = drawScaleBar(viewport, layout, style);
   const markers = drawMarkers(listMarkers(outcome, style), viewport, layout, style);
   const graticule = drawGraticule(viewport, layout, style);
+  const spread = drawSpread(outcome, viewport, style);
 
   return createSvg(viewport, [
     markup`<rect width="${viewport.width}" height="${viewport.height}" fill="${style.colors.sea}"/>`,
+    spread.area,
     drawLand(outcome.shoreline, viewport, style),
-    drawSpread(outcome, viewport, style),
+    spread.outline,
     graticule,
     drawTrack(outcome, viewport, style),
     markers,

@@ -1,5 +1,5 @@
 import type { Position } from '@/measure/position';
-import type { Forecast } from '@/trajectory/drift/forecast';
+import { isStationary, type Forecast } from '@/trajectory/drift/forecast';
 import {
   convertFromMercator,
   convertToMercator,
@@ -25,10 +25,11 @@ export type Viewport = Size & {
 
 const MARGIN_PX = 44;
 const MIN_FITTED_SPAN_NM = 0.5;
+const STATIONARY_SPAN_NM = 10;
 const MIN_NM_PER_PIXEL = 0.001;
 
-/** Near a pole a track can circle the globe many times; the view shows one turn each way. */
-const MAX_FITTED_OFFSET_DEG = 360;
+/** Near a pole a track can circle the globe many times; the view shows one turn. */
+const MAX_FITTED_OFFSET_DEG = 180;
 
 function getFittedBounds({ fixes, start }: Forecast): Bounds {
   const [west, south, east, north] = getBounds(
@@ -48,7 +49,10 @@ export function createViewport(
   { zoomLevel, center }: Camera,
 ): Viewport {
   const [minX, minY, maxX, maxY] = getFittedBounds(forecast);
-  const minSpan = MIN_FITTED_SPAN_NM / getNmPerLongitudeDegree(forecast.start.lat);
+  const minSpanNm = isStationary(forecast.pathNm / forecast.end.elapsedH)
+    ? STATIONARY_SPAN_NM
+    : MIN_FITTED_SPAN_NM;
+  const minSpan = minSpanNm / getNmPerLongitudeDegree(forecast.start.lat);
   const fittedScale = Math.min(
     (size.width - 2 * MARGIN_PX) / Math.max(maxX - minX, minSpan),
     (size.height - 2 * MARGIN_PX) / Math.max(maxY - minY, minSpan),

@@ -25,7 +25,7 @@ type Props = {
 
 /** Degrees true, with an arrow that points the way the flow goes, and a compass picker. */
 export function DirectionField({ binding, label, sense }: Props) {
-  const { t, formatCompassPoint, formatNumber } = useFormatter();
+  const { t, formatCompassPoint, formatFlowDirection, formatNumber } = useFormatter();
   const { accent } = useColors();
   const showDialog = useDialog();
   const codec = useNumberCodec('direction');
@@ -64,7 +64,7 @@ export function DirectionField({ binding, label, sense }: Props) {
         tone="accent"
         style={layout.shrink}
       >
-        {t(`direction.${sense}`, { point: formatCompassPoint(entry) })}
+        {formatFlowDirection(entry, sense)}
       </AppText>
     </View>
   );

@@ -19,7 +19,19 @@ export type FieldLabelProps = {
   controlWidth?: number;
 };
 
+export const DEFAULT_CONTROL_WIDTH = 160;
 const MIN_LABEL_WIDTH = 88;
+
+/** The mean width of a character of a label, rounded up. */
+export const CHARACTER_WIDTH = 8;
+
+/** Returns a width at which no word of `label` is broken. */
+function estimateLabelWidth(label: string): number {
+  return Math.max(
+    MIN_LABEL_WIDTH,
+    ...label.split(' ').map((word) => word.length * CHARACTER_WIDTH),
+  );
+}
 
 /** A label and its control on one line, or on two where they do not fit. */
 export function FieldRow({
@@ -27,7 +39,7 @@ export function FieldRow({
   leading,
   detail,
   hint,
-  controlWidth = 160,
+  controlWidth = DEFAULT_CONTROL_WIDTH,
   problem,
   unitSymbol,
   testID,
@@ -38,7 +50,7 @@ export function FieldRow({
     <View style={[layout.cell, styles.field]}>
       <View style={[layout.spreadRow, styles.line]}>
         {leading}
-        <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+        <View style={[styles.label, { flexBasis: estimateLabelWidth(label) * fontScale }]}>
           <AppText>{label}</AppText>
           {typeof detail === 'string' ? <AppText variant="caption">{detail}</AppText> : detail}
         </View>

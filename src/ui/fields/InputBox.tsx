@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -11,7 +11,8 @@ import {
 import { useColors } from '@/hooks/useColors';
 import { AppText, typography } from '@/ui/AppText';
 import { MIN_TARGET } from '@/ui/layout';
-import { RevealContext } from '@/ui/ScrollColumn';
+
+import { useFieldNavigation } from './useFieldNavigation';
 
 export type InputBoxProps = TextInputProps & {
   inputRef?: Ref<TextInput>;
@@ -21,10 +22,9 @@ export type InputBoxProps = TextInputProps & {
   boxStyle?: StyleProp<ViewStyle>;
 };
 
-/** Settings of a numeric input. On iOS, `returnKeyType` adds a Done bar to the number pad. */
+/** The iOS number pad has no return key; React Native adds a bar for the `returnKeyType`. */
 export const NUMERIC_INPUT = {
   keyboardType: 'decimal-pad',
-  returnKeyType: 'done',
   selectTextOnFocus: true,
   style: { textAlign: 'right' },
 } as const satisfies TextInputProps;
@@ -40,15 +40,15 @@ export function InputBox({
   ...props
 }: InputBoxProps) {
   const colors = useColors();
-  const revealView = use(RevealContext);
-  const box = useRef<View>(null);
+  const { ref, returnKeyProps, revealInput } = useFieldNavigation(inputRef);
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.accent : colors.inset;
   const borderColor = isInvalid ? colors.danger : restingColor;
   return (
-    <View ref={box} style={[styles.box, { backgroundColor: colors.inset, borderColor }, boxStyle]}>
+    <View style={[styles.box, { backgroundColor: colors.inset, borderColor }, boxStyle]}>
       <TextInput
-        ref={inputRef}
+        ref={ref}
+        {...(!props.multiline && returnKeyProps)}
         aria-invalid={isInvalid}
         autoComplete="off"
         autoCorrect={false}
@@ -60,7 +60,7 @@ export function InputBox({
         onFocus={(event) => {
           setIsFocused(true);
           // The system scrolls just far enough to show the input, which hides the error under it.
-          if (isInvalid && box.current) revealView?.(box.current);
+          if (isInvalid) void revealInput();
           onFocus?.(event);
         }}
         onBlur={(event) => {

@@ -5,7 +5,7 @@ import { convertUnit, findDomainError } from '@/measure/units';
 
 import type { Binding, Codec } from './entry';
 import { EntryInput } from './EntryInput';
-import { FieldRow, type FieldLabelProps } from './FieldRow';
+import { CHARACTER_WIDTH, DEFAULT_CONTROL_WIDTH, FieldRow, type FieldLabelProps } from './FieldRow';
 import { NUMERIC_INPUT } from './InputBox';
 import { SuffixButton } from './SuffixButton';
 import { useFieldUnit } from './useFieldUnit';
@@ -20,6 +20,9 @@ type Props = FieldLabelProps & {
   /** Explains the units in the picker. */
   unitMessage?: string;
 };
+
+/** Room for six digits and the unit button's chevron. */
+const VALUE_WIDTH = 112;
 
 /** Restates the limit of `problem` in the unit shown. °API falls as density rises. */
 function convertProblem(
@@ -75,6 +78,7 @@ export function QuantityField({
   );
   return (
     <FieldRow
+      controlWidth={Math.max(DEFAULT_CONTROL_WIDTH, VALUE_WIDTH + symbol.length * CHARACTER_WIDTH)}
       {...labelProps}
       testID={binding.testID}
       problem={convertProblem(binding.problem, convertToShown)}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useFormatter } from '@/hooks/useSettings';
 import { parseTime } from '@/measure/parseTime';
 import { formatEditableTime, getCurrentUtc } from '@/measure/time';
@@ -12,6 +13,9 @@ import type { Binding } from './entry';
 import { EntryInput } from './EntryInput';
 import { FieldRow } from './FieldRow';
 
+/** The card width at which a whole time just fits beside its button, at the default text size. */
+const MIN_CARD_WIDTH = 260;
+
 type Props = {
   binding: Binding<string>;
   label: string;
@@ -22,6 +26,7 @@ type Props = {
 /** A UTC time, with the local time echoed below. */
 export function TimeField({ binding, label, defaultDateUtc }: Props) {
   const { t, language, formatLocalTime } = useFormatter();
+  const { cardWidth } = useLayout();
   const { entry, testID } = binding;
   const utc = typeof entry === 'string' ? entry : null;
 
@@ -44,7 +49,7 @@ export function TimeField({ binding, label, defaultDateUtc }: Props) {
       <EntryInput
         aria-label={label}
         keyboardType="numbers-and-punctuation"
-        returnKeyType="done"
+        maxFontSizeMultiplier={Math.max(cardWidth / MIN_CARD_WIDTH, 1)}
         placeholder={t('time.placeholder')}
         binding={binding}
         codec={{ parseText, formatValue: formatEditableTime }}
