@@ -45,7 +45,7 @@ export function solvePumpLpm(
   return oilRateLpm / dorN;
 }
 
-export function solveSpeedKn(target: Target, swathM: number, pumpLpm: number): number {
+function solveSpeedKn(target: Target, swathM: number, pumpLpm: number): number {
   return pumpLpm / solvePumpLpm(target, swathM, 1);
 }
 

@@ -44,6 +44,12 @@ export function parseRecordInput<Input extends BaseInput>(kind: RecordKind<Input
     : null;
 }
 
+/** Returns the path of the first field that makes `parseRecordInput` refuse `data`. */
+export function findInvalidPath(kind: RecordKind, data: unknown): string {
+  const error = metadataSchema.safeParse(data).error ?? kind.inputSchema.safeParse(data).error;
+  return error?.issues[0]?.path.join('.') || 'id';
+}
+
 export function getStoreDefinition<Input extends BaseInput, Outcome extends BaseOutcome>(
   kind: RecordKind<Input, Outcome>,
 ): StoreDefinition<SavedRecord<Input, Outcome>[]> {

@@ -34,7 +34,17 @@ export const nameSchema = z.string().check(z.trim(), z.maxLength(MAX_NAME_LENGTH
 /** Ids appear in routes, so they hold no reserved character. */
 export const idSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
 
-export const utcSchema = z.iso.datetime();
+/** An RFC 3339 time with a zone, from 1900 to 2199. The output is in UTC. */
+export const utcSchema = z.pipe(
+  z.string().check(
+    z.regex(/^(19|2[01])/),
+    z.overwrite((text) => text.replace(' ', 'T')),
+  ),
+  z.pipe(
+    z.iso.datetime({ offset: true }),
+    z.transform((text) => new Date(text).toISOString()),
+  ),
+);
 
 export const positionShape = {
   lat: createNumberSchema({ min: -AXES.lat.maxDegrees, max: AXES.lat.maxDegrees }),

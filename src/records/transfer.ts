@@ -3,6 +3,7 @@ import type { AppStorage } from '@/device/storage';
 
 import type { ArchiveRecords } from './archive';
 import {
+  findInvalidPath,
   getStoreDefinition,
   parseRecordInput,
   upsertRecords,
@@ -20,7 +21,7 @@ export type ImportPlan = {
   copyCount: number;
 };
 
-export type InvalidRecord = { invalidKind: RecordKind; index: number };
+export type InvalidRecord = { invalidKind: RecordKind; index: number; path: string };
 
 async function loadRecords(storage: AppStorage, kind: RecordKind): Promise<SavedRecord[]> {
   const store = storage.getStore(getStoreDefinition(kind));
@@ -81,8 +82,10 @@ export async function planImport(
     const parsed = await mapInTimeSlices(archive[kind.name] ?? [], (data) =>
       parseRecordInput(kind, data),
     );
-    if (!parsed.every((item) => item !== null))
-      return { invalidKind: kind, index: parsed.indexOf(null) };
+    if (!parsed.every((item) => item !== null)) {
+      const index = parsed.indexOf(null);
+      return { invalidKind: kind, index, path: findInvalidPath(kind, archive[kind.name]?.[index]) };
+    }
 
     const recordsById = new Map(
       (await loadRecords(storage, kind)).map((record) => [record.id, record]),

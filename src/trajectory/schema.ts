@@ -13,7 +13,7 @@ import {
 export const MAX_CHANGE_COUNT = 80;
 export const DURATION_LIMITS: Limits = { min: 0.5, max: 240 };
 export const SPEED_LIMITS: Limits = { min: 0, max: 100 };
-export const DIRECTION_LIMITS: Limits = { min: 0, max: 359.9 };
+const DIRECTION_LIMITS: Limits = { min: 0, max: 359.9 };
 
 const conditionsShape = {
   windSpeedKn: createNumberSchema(SPEED_LIMITS),

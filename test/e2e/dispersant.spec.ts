@@ -1,19 +1,11 @@
-import type { AppDriver } from './support/appDriver';
 import { expect, readPdfPages, test } from './support/fixtures';
 import {
-  enterThreeSlickFlight,
   enterVessels,
   METALLIC_SLICK,
   METRIC_FLEET,
+  planSprayingOfFlight,
   SINGLE_VESSEL,
 } from './support/scenarios';
-
-async function planSprayingOfFlight(app: AppDriver) {
-  await enterThreeSlickFlight(app);
-  await app.calculate();
-  await app.tap('action.planSpraying');
-  await app.expectValues({ thicknessUm: '83.75' });
-}
 
 test('prints the basis of a thickness taken from a quantification', async ({ app }) => {
   await planSprayingOfFlight(app);

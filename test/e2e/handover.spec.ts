@@ -3,17 +3,15 @@ import type { AppDriver } from './support/appDriver';
 import { expect, readPdfPages, test } from './support/fixtures';
 import {
   CURRENT_ONLY_DRIFT,
-  enterThreeSlickFlight,
   enterVessels,
   METRIC_FLEET,
   OUESSANT_DRIFT,
+  planSprayingOfFlight,
   saveOneRecordOfEachKind,
 } from './support/scenarios';
 
 async function saveLinkedOperation(app: AppDriver) {
-  await enterThreeSlickFlight(app);
-  await app.calculate();
-  await app.tap('action.planSpraying');
+  await planSprayingOfFlight(app);
   await enterVessels(app, METRIC_FLEET);
   await app.saveRecord();
 }
@@ -46,6 +44,14 @@ test('names the cause when a file is refused', async ({ app }) => {
   await app.tap('tab.settings');
   await app.pickImportFile('{"type":"FeatureCollection"}');
   await app.expectTexts({ 'dialog.message': 'It is not a Sillage file. Nothing was changed.' });
+});
+
+test('names the record and the field that make a file invalid', async ({ app }) => {
+  await saveLinkedOperation(app);
+  await app.pickImportFile((await backUpRecords(app)).replace('"swathM":18', '"swathM":0'));
+  await app.expectTexts({
+    'dialog.message': /record 1 of Dispersant has no valid “vessels\.1\.swathM”/,
+  });
 });
 
 test('shares an operation together with its quantification', async ({ app }) => {

@@ -52,6 +52,7 @@ it('works each result out again', async () => {
 });
 
 it.each([
+  ['times in another zone', ARCHIVE.replaceAll('T22:00:00.000Z', ' 23:30:00+01:30')],
   ['a byte-order mark', `\ufeff${ARCHIVE}`],
   [
     'tabs and Windows line ends',

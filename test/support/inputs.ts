@@ -38,7 +38,7 @@ export function createSlick(size: SlickSize, coverages: number[]) {
   };
 }
 
-export const THREE_SLICKS = [
+const THREE_SLICKS = [
   createSlick({ lengthKm: 12, widthKm: 2, oiledPct: 40 }, [50, 30, 15, 4, 1]),
   createSlick({ lengthKm: 5, widthKm: 0.8, oiledPct: 60 }, [20, 30, 30, 15, 5]),
   createSlick({ lengthKm: 8, widthKm: 0.5, oiledPct: 70 }, [80, 20]),

@@ -75,7 +75,7 @@ export const records = {
       notOurs: 'It is not a Sillage file.',
       newerVersion: 'It comes from a newer version of Sillage: update the app.',
       damaged: 'It is damaged or incomplete.',
-      invalidRecord: 'It is damaged: record {{number}} of {{list}} is invalid.',
+      invalidRecord: 'It is damaged: record {{number}} of {{list}} has no valid “{{field}}”.',
     },
   },
 };

@@ -80,7 +80,7 @@ export const records: typeof english = {
       newerVersion: 'Il vient d’une version plus récente de Sillage : mettez l’application à jour.',
       damaged: 'Il est endommagé ou incomplet.',
       invalidRecord:
-        'Il est endommagé : la fiche {{number}} de la liste {{list}} n’est pas valide.',
+        'Il est endommagé : la fiche {{number}} de la liste {{list}} n’a pas de « {{field}} » valide.',
     },
   },
 };

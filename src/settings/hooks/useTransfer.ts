@@ -66,6 +66,7 @@ export function useTransfer(kinds: RecordKind[]) {
       t('transfer.errors.invalidRecord', {
         list: t(`tabs.${plan.invalidKind.name}`),
         number: plan.index + 1,
+        field: plan.path,
       }),
     );
   }

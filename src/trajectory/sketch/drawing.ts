@@ -27,7 +27,7 @@ export const PRINT_COLORS: SketchColors = {
 /** Points closer than this to the one before are left out of a path. */
 const MIN_STEP_PX = 1.2;
 
-export function createPathData(lines: Point[][], isClosed = false): Markup {
+function createPathData(lines: Point[][], isClosed = false): Markup {
   let data = '';
   for (const line of lines) {
     let last: Point | undefined;

@@ -95,3 +95,10 @@ export const METRIC_FLEET: FieldTexts[] = [
   { swathM: 18, speedKn: 6, tankL: 2000, sprayHours: 2 },
   { swathM: 12, speedKn: 5, tankL: 1000, sprayHours: 1.5 },
 ];
+
+export async function planSprayingOfFlight(app: AppDriver) {
+  await enterThreeSlickFlight(app);
+  await app.calculate();
+  await app.tap('action.planSpraying');
+  await app.expectValues({ thicknessUm: '83.75' });
+}
