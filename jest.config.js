@@ -17,6 +17,8 @@ function createProject(displayName, platform, overrides) {
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     moduleNameMapper: {
+      // Metro takes this component's source, whose gesture callbacks Babel can turn into worklets.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
       '^@/assets/(.*)$': '<rootDir>/assets/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
     },

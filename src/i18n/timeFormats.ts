@@ -23,8 +23,9 @@ export function createTimeFormats(t: TFunction) {
     /** `8 Jan 14:00`, for a column whose header says UTC. */
     formatShortTime: (utc: string) => formatDateTime(new Date(utc), false),
 
-    /** `8 Jan 14:00 UTC` */
-    formatTime: (utc: string) => `${formatDateTime(new Date(utc), false)} UTC`,
+    /** `8 Jan 14:00 UTC`, for a sentence. A line never breaks between the day and the month. */
+    formatTime: (utc: string) =>
+      `${formatDateTime(new Date(utc), false).replace(' ', '\u00a0')} UTC`,
 
     /** `8 Jan 2027 14:00 UTC` */
     formatFullTime: (utc: string) => `${formatDateTime(new Date(utc), true)} UTC`,

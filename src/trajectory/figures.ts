@@ -90,8 +90,10 @@ export function createSpreadFigure(
   { t, formatAmount }: Formatter,
 ): Figure {
   const { alongNm, acrossNm } = measureSpread(forecast.start, forecast.end);
-  const along = formatAmount('seaDistance', alongNm);
-  const value = `${along.value} × ${formatAmount('seaDistance', acrossNm).value}`;
+  const formatExtent = (extentNm: number) =>
+    formatAmount('seaDistance', Number(extentNm.toPrecision(2)));
+  const along = formatExtent(alongNm);
+  const value = `${along.value} × ${formatExtent(acrossNm).value}`;
   return { id: 'spread', label: t('trajectory.spread'), value, unit: along.unit };
 }
 

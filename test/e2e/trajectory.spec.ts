@@ -149,7 +149,7 @@ test('keeps the slider in place when Calculate is tapped again', async ({ app })
 
 test('states the landfall in the result, the PDF and the list', async ({ app }) => {
   const landfall =
-    /Reaches the shore at about H\+16, 8 Jan 14:00 UTC, near 48°27\.7′N 005°0[78]\.\d′W/;
+    /Reaches the shore at about H\+16, 8\sJan 14:00 UTC, near 48°27\.7′N 005°0[78]\.\d′W/;
   await app.openNewEditor('trajectory', OUESSANT_DRIFT);
   await app.calculate();
   await app.expectTexts({ 'result.answer': landfall });
