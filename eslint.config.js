@@ -38,6 +38,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...featureZones, releaseZone] },

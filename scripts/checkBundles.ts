@@ -22,14 +22,16 @@ for (const [platform, { bundle }] of Object.entries(platforms)) {
   const sources: string[] = JSON.parse(readFileSync(`dist/${bundle}.map`, 'utf8')).sources;
   const strays = sources.filter((source) => source.startsWith('/') && !RELEASE_SOURCE.test(source));
   if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
-  if (!sources.includes('/src/device/expo/phoneServices.ts'))
+  if (!sources.includes('/src/device/expo/phoneServices.ts')) {
     throw new Error(`The ${platform} bundle lacks phoneServices.ts`);
+  }
 
   const fonts = sources
     .filter((source) => /\.[ot]tf$/.test(source))
     .map((source) => path.basename(source));
-  if (fonts.some((font) => !ALLOWED_FONTS.includes(font)))
+  if (fonts.some((font) => !ALLOWED_FONTS.includes(font))) {
     throw new Error(`The ${platform} bundle holds the fonts ${fonts.join(', ')}`);
+  }
   console.log(
     `${platform}: ${sources.length} modules, none from dev/ or test/; fonts: ${fonts.join(', ')}`,
   );

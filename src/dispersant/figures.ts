@@ -143,13 +143,15 @@ export function listPlanWarnings(
   const omittedNames = vessels
     .filter(({ dispersantM3 }) => dispersantM3 === null)
     .map((plan) => formatPlanName(plan, formatter));
-  if (omittedNames.length > 0)
+  if (omittedNames.length > 0) {
     warnings.push(t('dispersant.omitted', { names: omittedNames.join(', ') }));
+  }
   if ((stock?.balanceL ?? 0) < 0) warnings.push(t('dispersant.stock.warning'));
-  if (slick?.exceededOilM3)
+  if (slick?.exceededOilM3) {
     warnings.push(
       t('dispersant.exceedsOil', { oil: formatQuantity('oilVolume', slick.exceededOilM3) }),
     );
+  }
   return warnings;
 }
 
@@ -178,11 +180,12 @@ export function listInputFacts(input: DispersantInput, formatter: Formatter): Fa
     ],
     [t('dispersant.figures.doseLpha'), formatQuantity('dose', getDoseLpha(input))],
   ];
-  if (linkedOil)
+  if (linkedOil) {
     facts.push([
       t('quantify.recordName'),
       `${linkedOil.name} · ${formatSourceVolume(linkedOil, formatter)}`,
     ]);
+  }
   if (stockL !== null) facts.push([t('dispersant.stock.label'), formatQuantity('stock', stockL)]);
   return facts;
 }
@@ -191,12 +194,13 @@ export function listPlanLines(outcome: DispersantOutcome, formatter: Formatter):
   const { t } = formatter;
   const vesselLines = outcome.vessels.map((plan) => {
     const parts = [formatSettingLine(plan, formatter)];
-    if (plan.enduranceMin !== null)
+    if (plan.enduranceMin !== null) {
       parts.push(
         t('dispersant.perTank', {
           time: formatFigureValue(formatEndurance(plan.enduranceMin, formatter)),
         }),
       );
+    }
     return parts.join(', ');
   });
   const figures = outcome.totals

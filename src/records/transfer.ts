@@ -59,8 +59,9 @@ function resolveId(recordsById: Map<string, SavedRecord>, sourceId: string, inpu
     const isCopy = copyNumber > 0;
     const id = isCopy ? `${sourceId.slice(0, 50)}-copy${copyNumber}` : sourceId;
     const existing = recordsById.get(id);
-    if (!existing || hasInput(existing, input, isCopy))
+    if (!existing || hasInput(existing, input, isCopy)) {
       return { id, isCopy, isPresent: !!existing };
+    }
   }
 }
 

@@ -15,8 +15,9 @@ export function describeImport(
 ): string {
   const paragraphs = additions.map(({ kind, records }) => {
     const names = records.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
-    if (records.length > names.length)
+    if (records.length > names.length) {
       names.push(t('transfer.more', { count: records.length - names.length }));
+    }
     return [`${t(`tabs.${kind.name}`)} (${records.length})`, ...names].join('\n• ');
   });
   if (copyCount > 0) paragraphs.push(t('transfer.copies', { count: copyCount }));

@@ -48,8 +48,9 @@ function listVelocityFigures(
 ): Figure[] {
   const { t, formatAmount, formatFlowDirection } = formatter;
   const label = t(forecast.isVarying ? 'trajectory.speedMadeGood' : 'trajectory.driftSpeed');
-  if (isStationary(result.driftKn))
+  if (isStationary(result.driftKn)) {
     return [{ id: 'driftKn', label, value: t('trajectory.stationary'), isWide: true }];
+  }
   return [
     { id: 'driftKn', label, ...formatAmount('speed', result.driftKn) },
     {

@@ -28,8 +28,9 @@ type TypedConditions = z.infer<z.ZodMiniObject<typeof conditionsShape>>;
 function checkDirections(payload: z.core.ParsePayload<TypedConditions>) {
   const { windSpeedKn, windFromDeg, currentSpeedKn, currentToDeg } = payload.value;
   if (windSpeedKn > 0 && windFromDeg === null) addProblem(payload, ['windFromDeg'], 'required');
-  if (currentSpeedKn > 0 && currentToDeg === null)
+  if (currentSpeedKn > 0 && currentToDeg === null) {
     addProblem(payload, ['currentToDeg'], 'required');
+  }
 }
 
 export function fillDirections<Typed extends TypedConditions>(typed: Typed) {

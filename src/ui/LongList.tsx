@@ -27,8 +27,9 @@ export function LongList<Item>({ items, label, testID, renderItem, revealedIndex
   const [previousIndex, setPreviousIndex] = useState(revealedIndex);
   if (revealedIndex !== previousIndex) {
     setPreviousIndex(revealedIndex);
-    if (choices[revealedSectionIndex] === false)
+    if (choices[revealedSectionIndex] === false) {
       setChoices({ ...choices, [revealedSectionIndex]: true });
+    }
   }
   if (items.length <= MAX_FLAT_ITEM_COUNT) return items.map(renderItem);
 

@@ -101,3 +101,11 @@ test('deletes one record on double taps, and still asks first', async ({ app }) 
   await app.locate('action.confirm').dblclick();
   await expect(app.locate('record.row')).toHaveText([/Kept/]);
 });
+
+test('calculates, exports and saves offline', async ({ app, page, context }) => {
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await saveTrajectory(app, 'Offline');
+  await app.tap('record.row');
+  expect((await app.shareFile('action.exportKmz')).name).toMatch(/^Offline/);
+});

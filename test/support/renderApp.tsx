@@ -48,8 +48,9 @@ export async function tapElements(...testIDs: string[]) {
 }
 
 export async function fillFields(texts: Record<string, string | number>) {
-  for (const [testID, text] of Object.entries(texts))
+  for (const [testID, text] of Object.entries(texts)) {
     fireEvent.changeText(screen.getByTestId(testID), String(text));
+  }
   await advanceTime();
 }
 

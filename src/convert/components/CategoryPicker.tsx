@@ -49,12 +49,13 @@ export const CategoryPicker = memo(function CategoryPicker({ topic, onChange }: 
     </Touchable>
   );
 
-  if (hasTwoColumns)
+  if (hasTwoColumns) {
     return (
       <View {...groupProps} style={[styles.row, styles.wrapped]}>
         {TOPIC_ROWS.flat().map(renderChip)}
       </View>
     );
+  }
   return (
     <ScrollView
       horizontal

@@ -31,8 +31,9 @@ export function RecordActions<Item extends SavedRecord>({
 
   async function shareRecord() {
     const record = await buildRecord();
-    if (record)
+    if (record) {
       await shareArchive(record.name, { ...getLinkedRecords?.(record), [kind.name]: [record] });
+    }
   }
 
   async function openDuplicate() {

@@ -35,8 +35,9 @@ export function RecordEditor<Input extends BaseInput, Outcome extends BaseOutcom
 
   // The screen unmounts first, so that it does not ask about unsaved edits.
   useEffect(() => {
-    if (isClosing)
+    if (isClosing) {
       navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
+    }
   }, [isClosing, navigation]);
   if (isClosing || !drafts.isLoaded || !isLoaded) return null;
 

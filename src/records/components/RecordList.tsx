@@ -1,10 +1,11 @@
-import { lazy, startTransition, Suspense, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useSettings';
 import { useSingleTap } from '@/hooks/useSingleTap';
 import { useEditorNavigation } from '@/records/hooks/useEditorNavigation';
+import { useRecordRows } from '@/records/hooks/useRecordRows';
 import { useRecords } from '@/records/hooks/useRecords';
 import {
   getStoreDefinition,
@@ -25,12 +26,7 @@ import { ScrollColumn } from '@/ui/ScrollColumn';
 import { StorageNotice } from '@/ui/StorageNotice';
 
 import { DraftOffers } from './DraftOffers';
-import type { RecordRows as RecordRowsType, Summarizer } from './RecordRows';
-
-// The rows bring in the gesture and animation libraries, so the screen is painted before them.
-const RecordRows = lazy(async () => ({
-  default: (await import('./RecordRows')).RecordRows,
-})) as typeof RecordRowsType;
+import type { Summarizer } from './RecordRows';
 
 const SEARCH_FROM_RECORD_COUNT = 6;
 
@@ -47,6 +43,7 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
   const { t } = useFormatter();
   const colors = useColors();
   const { records, isLoaded } = useRecords(kind);
+  const rowsModule = useRecordRows();
   const { openNewEditor } = useEditorNavigation();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterByName(records, query), [records, query]);
@@ -58,9 +55,6 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
     onPress: openNew,
   } as const;
 
-  const spinner = (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={layout.fill} />
-  );
   const notices = (
     <>
       <StorageNotice definition={getStoreDefinition(kind)} />
@@ -69,10 +63,11 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
   );
 
   function renderEmptyState() {
-    if (records.length > 0)
+    if (records.length > 0) {
       return (
         <EmptyState icon="search" title={t('records.noMatch')} text={t('records.noMatchText')} />
       );
+    }
     return (
       <EmptyState
         icon={MODULE_ICONS[kind.name]}
@@ -81,6 +76,34 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
       >
         <Button {...newAction} isLarge />
       </EmptyState>
+    );
+  }
+
+  function renderContent() {
+    if (isLoaded && matches.length === 0) {
+      return (
+        <ScrollColumn>
+          {notices}
+          {renderEmptyState()}
+        </ScrollColumn>
+      );
+    }
+    if (!isLoaded || !rowsModule) {
+      return (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+          style={layout.fill}
+        />
+      );
+    }
+    return (
+      <rowsModule.RecordRows
+        kind={kind}
+        records={matches}
+        summarizeRecord={summarizeRecord}
+        header={notices}
+      />
     );
   }
 
@@ -98,23 +121,7 @@ export function RecordList<Input extends BaseInput, Outcome extends BaseOutcome>
           />
         </View>
       )}
-      {!isLoaded && spinner}
-      {isLoaded && matches.length === 0 && (
-        <ScrollColumn>
-          {notices}
-          {renderEmptyState()}
-        </ScrollColumn>
-      )}
-      {matches.length > 0 && (
-        <Suspense fallback={spinner}>
-          <RecordRows
-            kind={kind}
-            records={matches}
-            summarizeRecord={summarizeRecord}
-            header={notices}
-          />
-        </Suspense>
-      )}
+      {renderContent()}
       {records.length > 0 && <MainActionBar {...newAction} />}
     </Screen>
   );

@@ -52,8 +52,9 @@ export function useDraftForm<Input extends object>(
     for (const path of shownPaths) {
       const problem = problems.get(path);
       if (!problem) form.clearErrors(path);
-      else if (problem.key !== form.getFieldState(path).error?.type)
+      else if (problem.key !== form.getFieldState(path).error?.type) {
         form.setError(path, encodeProblem(problem));
+      }
     }
   });
 

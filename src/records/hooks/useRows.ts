@@ -34,12 +34,12 @@ export function useRows(path: string, maxRowCount: number) {
 
   const insertRow = useCallback(
     (index: number, row: object, focusField?: string) => {
-      if (getValues(path).length < maxRowCount)
+      if (getValues(path).length < maxRowCount) {
         insert(index, row, {
           shouldFocus: !!focusField,
           focusName: `${path}.${index}.${focusField}`,
         });
-      else showToast({ tone: 'warning', text: t('editor.rowLimit', { limit: maxRowCount }) });
+      } else showToast({ tone: 'warning', text: t('editor.rowLimit', { limit: maxRowCount }) });
     },
     [insert, getValues, maxRowCount, path, t],
   );

@@ -22,9 +22,9 @@ export function useTransfer(kinds: RecordKind[]) {
   async function shareAllRecords() {
     const records = await loadAllRecords(storage, kinds);
     if (!records) showToast({ tone: 'danger', text: t('transfer.backupIncomplete') });
-    else if (Object.values(records).every((list) => list.length === 0))
+    else if (Object.values(records).every((list) => list.length === 0)) {
       showToast({ tone: 'warning', text: t('transfer.nothingToBackUp') });
-    else await shareArchive(t('transfer.backupName'), records);
+    } else await shareArchive(t('transfer.backupName'), records);
   }
 
   async function showRefusal(cause: string) {
@@ -36,9 +36,9 @@ export function useTransfer(kinds: RecordKind[]) {
   }
 
   async function writeImport(plan: ImportPlan) {
-    if (await applyImport(storage, plan))
+    if (await applyImport(storage, plan)) {
       showToast({ tone: 'success', text: t('transfer.imported', { count: countAdditions(plan) }) });
-    else showWriteFailure(() => writeImport(plan));
+    } else showWriteFailure(() => writeImport(plan));
   }
 
   async function confirmImport(plan: ImportPlan) {

@@ -47,8 +47,9 @@ export function TrackCard({ outcome }: { outcome: TrajectoryOutcome }) {
 
   function moveSlick(nextFix: Fix) {
     setFixIndex(forecast.fixes.indexOf(nextFix));
-    if (!isInView(viewport, viewport.projectPoint(convertToPoint(nextFix))))
+    if (!isInView(viewport, viewport.projectPoint(convertToPoint(nextFix)))) {
       setCamera({ ...camera, center: nextFix });
+    }
   }
 
   return (

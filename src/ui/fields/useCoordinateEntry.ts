@@ -20,8 +20,9 @@ function formatTexts(entry: Entry<number>, hasMinutes: boolean, decimalMark: str
       : [entry.text.trim()];
     return { degrees, minutes };
   }
-  if (!hasMinutes)
+  if (!hasMinutes) {
     return { degrees: formatEditable(roundTo(Math.abs(entry), 6), decimalMark), minutes: '' };
+  }
   const { degrees, minutes } = splitDegrees(entry, 3);
   return { degrees: String(degrees), minutes: formatEditable(minutes, decimalMark) };
 }
@@ -41,8 +42,9 @@ export function useCoordinateEntry(
 
   // An empty, invalid or zero entry has no sign, so the last hemisphere is remembered.
   const [isNegative, setIsNegative] = useState(false);
-  if (typeof entry === 'number' && entry !== 0 && entry < 0 !== isNegative)
+  if (typeof entry === 'number' && entry !== 0 && entry < 0 !== isNegative) {
     setIsNegative(entry < 0);
+  }
 
   function changeTexts(nextTexts: Texts) {
     const text = nextTexts.degrees + PART_SEPARATOR + nextTexts.minutes;
@@ -72,8 +74,9 @@ export function useCoordinateEntry(
     },
     changeHemisphere(isNextNegative: boolean) {
       setIsNegative(isNextNegative);
-      if (typeof entry === 'number')
+      if (typeof entry === 'number') {
         onChange(applySign({ magnitude: Math.abs(entry), sign: isNextNegative ? -1 : 1 }));
+      }
     },
     endEditing() {
       setTyped(null);

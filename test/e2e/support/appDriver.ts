@@ -25,8 +25,9 @@ export class AppDriver {
   }
 
   async fillFields(texts: FieldTexts) {
-    for (const [testID, text] of Object.entries(texts))
+    for (const [testID, text] of Object.entries(texts)) {
       await this.locate(testID).fill(String(text));
+    }
   }
 
   async openNewEditor(tabName: TabName, texts: FieldTexts = {}) {
@@ -56,13 +57,15 @@ export class AppDriver {
   }
 
   async expectTexts(texts: Record<string, string | RegExp>) {
-    for (const [testID, text] of Object.entries(texts))
+    for (const [testID, text] of Object.entries(texts)) {
       await expect(this.locate(testID)).toHaveText(text);
+    }
   }
 
   async expectValues(values: Record<string, string>) {
-    for (const [testID, value] of Object.entries(values))
+    for (const [testID, value] of Object.entries(values)) {
       await expect(this.locate(testID)).toHaveValue(value);
+    }
   }
 
   /** Taps `testID` and returns the file that the preview's share sheet receives. */
