@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_VIEWPORT } from './test/e2e/support/browser';
 
 const PORT = 8147;
+const DEV_SERVER_PORT = 8148;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -21,8 +22,24 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
   },
-  webServer: {
-    command: `sirv dev/out --single --quiet --host 127.0.0.1 --port ${PORT}`,
-    port: PORT,
-  },
+  projects: [
+    { name: 'preview', testIgnore: 'devServer.spec.ts' },
+    {
+      name: 'dev server',
+      testMatch: 'devServer.spec.ts',
+      timeout: 300_000,
+      use: { baseURL: `http://localhost:${DEV_SERVER_PORT}` },
+    },
+  ],
+  webServer: [
+    {
+      command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
+      port: DEV_SERVER_PORT,
+      timeout: 120_000,
+    },
+    {
+      command: `sirv dev/out --single --quiet --host 127.0.0.1 --port ${PORT}`,
+      port: PORT,
+    },
+  ],
 });

@@ -16,7 +16,7 @@ import {
   formatPlanName,
   listVesselWarnings,
 } from './vesselFigures';
-import { getDoseLpha, hasWarning, type Target, type VesselPlan } from './vesselPlan';
+import { getDoseLpha, type Target, type VesselPlan } from './vesselPlan';
 
 /** `1:20 on 100 µm of oil` */
 export function formatTarget(
@@ -44,6 +44,15 @@ function formatSettingLine(plan: VesselPlan, formatter: Formatter): string {
   );
 }
 
+function summarizeProblems(vessels: VesselPlan[], { t }: Formatter): string[] {
+  const pumpCount = vessels.filter(({ isOverCapacity }) => isOverCapacity).length;
+  const speedCount = vessels.filter(({ isSpeedUnusual }) => isSpeedUnusual).length;
+  return [
+    ...(pumpCount > 0 ? [t('dispersant.overCapacityCount', { count: pumpCount })] : []),
+    ...(speedCount > 0 ? [t('dispersant.unusualSpeedCount', { count: speedCount })] : []),
+  ];
+}
+
 /** States the plan. A fleet of up to `maxListedCount` vessels gets a line per vessel. */
 export function describePlan(
   { input, vessels }: DispersantOutcome,
@@ -52,9 +61,8 @@ export function describePlan(
 ) {
   const { t } = formatter;
   const [firstPlan] = vessels;
-  const problemCount = vessels.filter(hasWarning).length;
   const target = formatTarget(input, formatter);
-  const problems = problemCount > 0 ? [t('dispersant.problemCount', { count: problemCount })] : [];
+  const problems = summarizeProblems(vessels, formatter);
   const settings =
     vessels.length <= maxListedCount
       ? vessels.map((plan) => formatSettingLine(plan, formatter))
@@ -69,7 +77,7 @@ export function describePlan(
           headline: `${t('dispersant.vesselCount', { count: vessels.length })}, ${target}`,
           details: [...settings, ...problems],
         };
-  return { ...text, hasProblem: problemCount > 0 };
+  return { ...text, hasProblem: problems.length > 0 };
 }
 
 export function listTotalFigures({ totals }: DispersantOutcome, formatter: Formatter): Figure[] {

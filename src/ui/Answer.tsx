@@ -46,8 +46,8 @@ export function Answer({ headline, details = [], tone = 'accent' }: Props) {
           </AppText>
         </>
       )}
-      {details.map((detail) => (
-        <AppText key={detail} style={color}>
+      {details.map((detail, index) => (
+        <AppText key={index} style={color}>
           {detail}
         </AppText>
       ))}

@@ -103,7 +103,12 @@ test('deletes one record on double taps, and still asks first', async ({ app }) 
 });
 
 test('calculates, exports and saves offline', async ({ app, page, context }) => {
-  await page.waitForLoadState('networkidle');
+  // The preview fetches its entry and two chunks.
+  await page.waitForFunction(
+    () =>
+      performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js')).length >=
+      3,
+  );
   await context.setOffline(true);
   await saveTrajectory(app, 'Offline');
   await app.tap('record.row');

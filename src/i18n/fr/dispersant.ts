@@ -77,8 +77,10 @@ export const dispersant: typeof english = {
     slickShare: 'Part de la nappe traitée (théorique)',
     slickShareNote: 'Selon son estimation haute ou basse',
     slickShareWithStock: 'Selon son estimation haute ou basse, avec ce stock',
-    problemCount_one: '{{count}} navire a un avertissement.',
-    problemCount_other: '{{count}} navires ont un avertissement.',
+    overCapacityCount_one: '{{count}} pompe ne peut pas fournir son débit.',
+    overCapacityCount_other: '{{count}} pompes ne peuvent pas fournir leur débit.',
+    unusualSpeedCount_one: '{{count}} vitesse est inhabituelle pour un épandage.',
+    unusualSpeedCount_other: '{{count}} vitesses sont inhabituelles pour un épandage.',
     overCapacity: 'Ce débit dépasse la capacité de la pompe, {{capacity}}.',
     workableSpeed: 'La pompe suffit à {{speed}}.',
     noWorkableSpeed:

@@ -23,20 +23,20 @@ function ShareBar({ label, amount, sharePct, tone, testID }: ShareProps) {
   const colors = useColors();
   const { formatPercent } = useFormatter();
   return (
-    <View style={styles.share}>
-      <View style={layout.spreadRow}>
-        <AppText variant="caption">
-          {`${label}  `}
-          <AppText testID={testID} variant="captionStrong">
-            {amount}
-          </AppText>
+    <View>
+      <AppText variant="caption">
+        {`${label}  `}
+        <AppText testID={testID} variant="captionStrong">
+          {amount}
         </AppText>
-        <AppText variant="captionStrong" tone={tone}>
+      </AppText>
+      <View style={layout.row}>
+        <View style={[layout.fill, styles.bar, { backgroundColor: colors.inset }]}>
+          <View style={[styles.bar, { width: `${sharePct}%`, backgroundColor: colors[tone] }]} />
+        </View>
+        <AppText variant="captionStrong" tone={tone} style={styles.percent}>
           {formatPercent(sharePct, 0)}
         </AppText>
-      </View>
-      <View style={[styles.bar, { backgroundColor: colors.inset }]}>
-        <View style={[styles.bar, { width: `${sharePct}%`, backgroundColor: colors[tone] }]} />
       </View>
     </View>
   );
@@ -77,6 +77,6 @@ export function CodeShares({ codes }: Pick<QuantifyOutcome, 'codes'>) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   shares: { gap: 6 },
-  share: { gap: 3 },
+  percent: { minWidth: 44, textAlign: 'right' },
   bar: { minWidth: 3, height: 8, borderRadius: 4 },
 });

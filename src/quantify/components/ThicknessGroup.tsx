@@ -23,7 +23,13 @@ function ThicknessRow({ code }: { code: BonnCode }) {
   const { problem, testID } = min.problem ? min : max;
   const name = formatCodeName(code, formatter);
   return (
-    <FieldRow label={name} testID={testID} problem={problem} unitSymbol={getUnitSymbol('um')}>
+    <FieldRow
+      label={name}
+      controlWidth={144}
+      testID={testID}
+      problem={problem}
+      unitSymbol={getUnitSymbol('um')}
+    >
       <View style={[layout.row, { gap: 4 }]}>
         <EntryInput
           {...inputProps}
