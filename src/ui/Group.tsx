@@ -23,13 +23,22 @@ export function Rows({ children }: PropsWithChildren) {
     ));
 }
 
+type Props = PropsWithChildren<{
+  title?: string;
+  footer?: string;
+  /** For content that paints up to the corners. Clipping is costly, so it is off by default. */
+  isClipped?: boolean;
+}>;
+
 /** A rounded card of rows. */
-export function Group({
-  title,
-  footer,
-  children,
-}: PropsWithChildren<{ title?: string; footer?: string }>) {
-  const colors = useColors();
+export function Group({ title, footer, isClipped, children }: Props) {
+  const backgroundColor = useColors().card;
+  const card = (
+    <View style={[styles.card, isClipped && styles.clipped, { backgroundColor }]}>
+      <Rows>{children}</Rows>
+    </View>
+  );
+  if (!title && !footer) return card;
   return (
     <View style={styles.group}>
       {!!title && (
@@ -43,9 +52,7 @@ export function Group({
           {title}
         </AppText>
       )}
-      <View style={[styles.card, { backgroundColor: colors.card }]}>
-        <Rows>{children}</Rows>
-      </View>
+      {card}
       {!!footer && (
         <AppText variant="caption" style={styles.caption}>
           {footer}
@@ -57,6 +64,7 @@ export function Group({
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  card: { borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  card: { borderRadius: CARD_RADIUS },
+  clipped: { overflow: 'hidden' },
   caption: { paddingHorizontal: CARD_PADDING },
 });

@@ -1,5 +1,5 @@
-import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { createFieldNavigator, FieldNavigatorContext } from './fieldNavigator';
 import { layout } from './layout';
@@ -21,6 +21,11 @@ export function ScrollColumn({ ref, isFocusable, children }: Props) {
   useImperativeHandle(ref, () => ({
     scrollToOffset: (y) => scrollViewRef.current?.scrollTo({ y }),
   }));
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', fieldNavigator.revealFocusedInput);
+    return () => subscription.remove();
+  }, [fieldNavigator]);
 
   return (
     <ScrollView

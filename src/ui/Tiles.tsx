@@ -21,8 +21,8 @@ export function Tiles({ figures, isInset }: { figures: Figure[]; isInset?: boole
           style={[styles.tile, (isWide || hasLargeText) && styles.wide, { backgroundColor }]}
         >
           <AppText variant="caption">{label}</AppText>
-          <AppText variant="strong" tone="textMuted">
-            <AppText selectable testID={`result.${id}`} variant="value">
+          <AppText selectable variant="strong" tone="textMuted">
+            <AppText testID={`result.${id}`} variant="value">
               {value}
             </AppText>
             {unit && ` ${unit}`}

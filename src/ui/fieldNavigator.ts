@@ -23,6 +23,11 @@ export function createFieldNavigator() {
     scrollViewRef.current?.scrollTo({ y: Math.max(y - REVEAL_OFFSET, 0) });
   }
 
+  async function revealFocusedInput() {
+    const focused = [...inputs].find((input) => input.isFocused());
+    if (focused) await revealInput(focused);
+  }
+
   /** Focuses the input that follows `current` on screen, or closes the keyboard after the last. */
   async function focusNextInput(current: TextInput) {
     const located = await Promise.all([...inputs].map(locateInput));
@@ -39,7 +44,14 @@ export function createFieldNavigator() {
     return () => inputs.delete(input);
   }
 
-  return { scrollViewRef, contentRef, registerInput, revealInput, focusNextInput };
+  return {
+    scrollViewRef,
+    contentRef,
+    registerInput,
+    revealInput,
+    revealFocusedInput,
+    focusNextInput,
+  };
 }
 
 export const FieldNavigatorContext = createContext<ReturnType<typeof createFieldNavigator> | null>(

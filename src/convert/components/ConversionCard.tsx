@@ -59,8 +59,8 @@ export function ConversionCard({ conversion }: { conversion: Conversion }) {
           <UnitButton conversion={conversion} side="to" />
         </View>
         <View role="status" aria-live="polite" accessible style={styles.result}>
-          <AppText variant="headline" tone="textMuted" style={layout.centeredText}>
-            <AppText selectable testID="convert.result" variant="display" tone="accent">
+          <AppText selectable variant="headline" tone="textMuted" style={layout.centeredText}>
+            <AppText testID="convert.result" variant="display" tone="accent">
               {formatIn(units.to)}
             </AppText>
             {` ${getUnitSymbol(units.to)}`}

@@ -16,7 +16,7 @@ export function UnitTable({ conversion }: { conversion: Conversion }) {
   const backgroundColor = tintColor(useColors().accent);
   const { category, units, setUnits, formatIn } = conversion;
   return (
-    <Group title={t('convert.allUnits')}>
+    <Group isClipped title={t('convert.allUnits')}>
       {listCategoryUnits(category).map((unit) => (
         <Touchable
           key={unit}

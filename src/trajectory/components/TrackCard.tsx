@@ -54,6 +54,7 @@ export function TrackCard({ outcome }: { outcome: TrajectoryOutcome }) {
 
   return (
     <Group
+      isClipped
       title={t('trajectory.sketch.track')}
       footer={`${t('trajectory.sketch.legend')} ${t('trajectory.method.shore')}`}
     >
