@@ -129,3 +129,12 @@ test('keeps a typed dose when the ratio changes', async ({ app }) => {
   await app.expectValues({ thicknessUm: '50' });
   await app.expectTexts({ 'hint.thicknessUm': 'Oil thickness: 150 µm' });
 });
+
+test('Plan spraying keeps the unsaved operation that is already open', async ({ app }) => {
+  await planSprayingOfFlight(app);
+  await app.fillFields({ name: 'First plan' });
+  await app.tap('tab.quantify', 'action.back');
+  await planSprayingOfFlight(app);
+  await app.tap('action.back');
+  await app.expectValues({ name: 'First plan' });
+});

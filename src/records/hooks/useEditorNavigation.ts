@@ -11,7 +11,7 @@ export function useEditorNavigation() {
     // The screen has lost focus by the second tap of a pair, which would open a second editor.
     if (!navigation.isFocused()) return;
     // withAnchor puts the list under the editor in a tab that has not been opened yet.
-    router.push({ pathname: `/${kindName}/editor`, params: { id } }, { withAnchor: true });
+    router.push({ pathname: `/${kindName}/editor/[id]`, params: { id } }, { withAnchor: true });
   }
 
   /** Opens the editor of a record that does not exist yet, blank or filled with `values`. */
