@@ -1,8 +1,8 @@
 import type { Formatter } from '@/i18n/formatter';
-import type { Quantity } from '@/measure/quantities';
 import {
   createAnswer,
   createFactTable,
+  createNumericColumn,
   createParagraph,
   createSignatureLine,
   createTable,
@@ -28,20 +28,15 @@ import { hasWarning } from './vesselPlan';
 
 function createFleetTable({ vessels }: DispersantOutcome, formatter: Formatter): Block[] {
   const { t, appendUnit, formatAmount, formatNumber } = formatter;
-  const createColumn = (label: string, quantity?: Quantity) => ({
-    label: quantity ? appendUnit(label, quantity) : label,
-    weight: 4,
-    isNumeric: true,
-  });
   const columns = [
     { label: t('dispersant.vessel'), weight: 8 },
-    createColumn(t('dispersant.figures.speedKn'), 'speed'),
-    createColumn(t('dispersant.columns.pump'), 'pumpRate'),
-    createColumn(t('dispersant.columns.swath'), 'swath'),
-    createColumn(t('dispersant.columns.tank'), 'tank'),
-    createColumn(t('dispersant.columns.minutesPerTank')),
-    createColumn(t('dispersant.columns.hours')),
-    { ...createColumn(t('dispersant.columns.dispersant'), 'dispersantVolume'), weight: 5 },
+    createNumericColumn(appendUnit(t('dispersant.figures.speedKn'), 'speed'), 4),
+    createNumericColumn(appendUnit(t('dispersant.columns.pump'), 'pumpRate'), 4),
+    createNumericColumn(appendUnit(t('dispersant.columns.swath'), 'swath'), 4),
+    createNumericColumn(appendUnit(t('dispersant.columns.tank'), 'tank'), 4),
+    createNumericColumn(t('dispersant.columns.minutesPerTank'), 4),
+    createNumericColumn(t('dispersant.columns.hours'), 4),
+    createNumericColumn(appendUnit(t('dispersant.columns.dispersant'), 'dispersantVolume'), 5),
   ];
   const rows = vessels.map((plan) => {
     const { swathM, tankL, sprayHours } = plan.vessel;

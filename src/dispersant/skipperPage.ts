@@ -1,6 +1,7 @@
 import type { Formatter } from '@/i18n/formatter';
 import {
   createHeading,
+  createNumericColumn,
   createParagraph,
   createTable,
   createTileRow,
@@ -29,7 +30,7 @@ function createSpeedTable(target: Target, vessel: Vessel, formatter: Formatter):
   const rates = TABLE_SPEEDS_KN.map((speedKn) => solvePumpLpm(target, vessel.swathM, speedKn));
   const columns = [
     { label: appendUnit(t('dispersant.figures.speedKn'), 'speed'), weight: 2.4 },
-    ...TABLE_SPEEDS_KN.map((speedKn) => ({ label: String(speedKn), weight: 1, isNumeric: true })),
+    ...TABLE_SPEEDS_KN.map((speedKn) => createNumericColumn(String(speedKn), 1)),
   ];
   const rateCells = rates.map(
     (rate) => formatAmount('pumpRate', rate).value + (exceedsCapacity(vessel, rate) ? '*' : ''),

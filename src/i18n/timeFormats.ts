@@ -13,10 +13,10 @@ export function createTimeFormats(t: TFunction) {
     return hasYear ? `${day} ${date.getUTCFullYear()} ${clock}` : `${day} ${clock}`;
   }
 
-  /** Formats `minuteCount` as hours, followed by `separator` and minutes unless they are 0. */
-  function formatMinuteCount(minuteCount: number, separator: string): string {
+  /** Formats `minuteCount` as hours, followed by a colon and minutes unless they are 0. */
+  function formatMinuteCount(minuteCount: number): string {
     const hours = String(Math.floor(minuteCount / 60));
-    return minuteCount % 60 === 0 ? hours : hours + separator + padInteger(minuteCount % 60, 2);
+    return minuteCount % 60 === 0 ? hours : `${hours}:${padInteger(minuteCount % 60, 2)}`;
   }
 
   return {
@@ -34,14 +34,13 @@ export function createTimeFormats(t: TFunction) {
     formatLocalTime(utc: string): string {
       const offsetMinutes = Math.round(-new Date(utc).getTimezoneOffset());
       const shifted = new Date(Date.parse(utc) + offsetMinutes * MINUTE_MS);
-      const offset =
-        (offsetMinutes < 0 ? '−' : '+') + formatMinuteCount(Math.abs(offsetMinutes), ':');
+      const offset = (offsetMinutes < 0 ? '−' : '+') + formatMinuteCount(Math.abs(offsetMinutes));
       return `${formatDateTime(shifted, false)} (UTC${offset})`;
     },
 
     /** `H+16`, `H−2:30` */
     formatHourOffset(hours: number): string {
-      return `H${hours < 0 ? '−' : '+'}${formatMinuteCount(Math.round(Math.abs(hours) * 60), ':')}`;
+      return `H${hours < 0 ? '−' : '+'}${formatMinuteCount(Math.round(Math.abs(hours) * 60))}`;
     },
   };
 }

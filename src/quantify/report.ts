@@ -1,9 +1,9 @@
 import type { Formatter } from '@/i18n/formatter';
-import type { Quantity } from '@/measure/quantities';
 import {
   createAnswer,
   createFactTable,
   createHeading,
+  createNumericColumn,
   createParagraph,
   createTable,
   createTileRow,
@@ -29,19 +29,14 @@ import type { QuantifyInput } from './schema';
 
 function createCodeTable({ codes, allOil }: QuantifyOutcome, formatter: Formatter): Block[] {
   const { t, formatAmount, formatRange, formatPercent, appendUnit } = formatter;
-  const createColumn = (label: string, weight: number, quantity?: Quantity) => ({
-    label: quantity ? appendUnit(label, quantity) : label,
-    weight,
-    isNumeric: true,
-  });
   const columns = [
     { label: t('quantify.code'), weight: 20 },
-    createColumn(t('quantify.coverageShort'), 8),
-    createColumn(t('quantify.thickness.short'), 9, 'thickness'),
-    createColumn(t('quantify.thick.area'), 7, 'slickArea'),
-    createColumn(t('quantify.volume'), 13, 'oilVolume'),
-    createColumn(t('quantify.shares.area'), 7),
-    createColumn(t('quantify.shares.volume'), 7),
+    createNumericColumn(t('quantify.coverageShort'), 8),
+    createNumericColumn(appendUnit(t('quantify.thickness.short'), 'thickness'), 9),
+    createNumericColumn(appendUnit(t('quantify.thick.area'), 'slickArea'), 7),
+    createNumericColumn(appendUnit(t('quantify.volume'), 'oilVolume'), 13),
+    createNumericColumn(t('quantify.shares.area'), 7),
+    createNumericColumn(t('quantify.shares.volume'), 7),
   ];
   const rows = codes.map((amount): Row => ({
     cells: [
@@ -71,7 +66,7 @@ function createSlickTable({ slicks }: QuantifyOutcome, formatter: Formatter): Bl
     { label: t('quantify.size'), weight: 20 },
     { label: t('quantify.coverageByCode'), weight: 17 },
     { label: t('quantify.position'), weight: 15 },
-    { label: appendUnit(t('quantify.volume'), 'oilVolume'), weight: 13, isNumeric: true },
+    createNumericColumn(appendUnit(t('quantify.volume'), 'oilVolume'), 13),
   ];
   const rows = slicks.map(({ slick, oil }, index) => ({
     cells: [

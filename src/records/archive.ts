@@ -1,7 +1,7 @@
 import { FORMAT_VERSION, isNewerVersion, isPlainObject, parseJsonObject } from '@/device/jsonFile';
 import type { PickedFile } from '@/device/services';
 
-import { KIND_NAMES, type KindName } from './kindName';
+import { isKindName, type KindName } from './kindName';
 
 // The file in which records are shared and backed up. See docs/files.md.
 
@@ -24,7 +24,7 @@ export function encodeArchive(
 
 function isArchiveRecords(value: unknown): value is ArchiveRecords {
   const isKindEntry = ([key, records]: [string, unknown]) =>
-    KIND_NAMES.some((name) => name === key) && Array.isArray(records);
+    isKindName(key) && Array.isArray(records);
   return isPlainObject(value) && Object.entries(value).every(isKindEntry);
 }
 

@@ -3,7 +3,7 @@ import { proxy } from 'valtio/vanilla';
 import { isPlainObject } from '@/device/jsonFile';
 import type { StoreDefinition } from '@/device/persistentStore';
 
-import { KIND_NAMES, type KindName } from './kindName';
+import { isKindName, type KindName } from './kindName';
 
 /** The content of an editor's fields, valid or not. */
 export type DraftValues = { name: string; [field: string]: unknown };
@@ -15,7 +15,7 @@ function isDraft(data: unknown): data is Draft {
   return (
     isPlainObject(data) &&
     typeof data.id === 'string' &&
-    KIND_NAMES.some((name) => name === data.kindName) &&
+    isKindName(data.kindName) &&
     isPlainObject(data.values) &&
     typeof data.values.name === 'string'
   );

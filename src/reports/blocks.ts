@@ -63,6 +63,10 @@ export function createSignatureLine(labels: string[]): Block {
 export type Column = { label: string; weight: number; isNumeric?: boolean };
 export type Row = { cells: string[]; style?: 'strong' | 'dimmed' | 'blank' };
 
+export function createNumericColumn(label: string, weight: number): Column {
+  return { label, weight, isNumeric: true };
+}
+
 const BLANK_ROW_HEIGHT = 29;
 
 /** Returns one block per row. Columns without any label get no header row. */

@@ -1,4 +1,4 @@
-import { EXERCISE_MARK, type ExportContext } from './figures';
+import { EXERCISE_MARK, formatFactLine, type ExportContext } from './figures';
 
 /** Frames `lines` as plain text for SMS, e-mail or the radio. */
 export function createBriefing(context: ExportContext, title: string, lines: string[]): string {
@@ -9,7 +9,7 @@ export function createBriefing(context: ExportContext, title: string, lines: str
   );
   return [
     ...exerciseLines,
-    t('common.labelled', { label: title, value: context.name }),
+    formatFactLine([title, context.name], context.formatter),
     ...lines,
     `${t('report.shortDisclaimer')} ${signature.join(', ')}`,
     ...exerciseLines,

@@ -2,7 +2,7 @@ import { roundTo } from '@/measure/formatNumber';
 import { wrapLongitude } from '@/measure/position';
 
 import { getTimeSign } from './drift/forcing';
-import { forecastDrift, isStationary, type Forecast } from './drift/forecast';
+import { forecastDrift, isStationary, type Fix, type Forecast } from './drift/forecast';
 import { getHeading, getLength } from './drift/vector';
 import type { TrackPoint, TrajectoryInput, TrajectoryResult } from './schema';
 import { assessShore, type Contact } from './shore/landfall';
@@ -32,6 +32,12 @@ export function createTrackPoint(
 
 export function isBeyondShore({ contact }: TrajectoryOutcome, elapsedH: number): boolean {
   return contact !== null && elapsedH > contact.elapsedH;
+}
+
+/** Splits `fixes`, which are in time order, where the track reaches the shore. */
+export function splitAtShore(outcome: TrajectoryOutcome, fixes: Fix[]) {
+  const afloat = fixes.filter(({ elapsedH }) => !isBeyondShore(outcome, elapsedH));
+  return { afloat, beyond: fixes.slice(afloat.length) };
 }
 
 /** Lists the point at which the track reaches the shore, if it does. */

@@ -5,11 +5,11 @@ import { formatFactLine, formatFigureLine, type Fact } from '@/reports/figures';
 import type { TrajectoryOutcome } from './calculate';
 import { getWindageRange } from './drift/assumptions';
 import { createEndFigure, createSpreadFigure, getRunKey, listMotionFigures } from './figures';
-import type { TrajectoryInput } from './schema';
+import type { Conditions, TrajectoryInput } from './schema';
 import { describeShore } from './shoreText';
 
 /** `20.0 kn from 270° (W)` */
-export function formatFlow(
+function formatFlow(
   speedKn: number,
   degrees: number,
   sense: 'from' | 'toward',
@@ -21,21 +21,23 @@ export function formatFlow(
   return `${speed} ${formatter.t(`direction.${sense}`, { point })}`;
 }
 
+export function formatConditions(conditions: Conditions, formatter: Formatter) {
+  return {
+    wind: formatFlow(conditions.windSpeedKn, conditions.windFromDeg, 'from', formatter),
+    current: formatFlow(conditions.currentSpeedKn, conditions.currentToDeg, 'toward', formatter),
+  };
+}
+
 export function listInputFacts(input: TrajectoryInput, formatter: Formatter): Fact[] {
   const { t, formatPosition, formatFullTime, formatHours, formatPercent } = formatter;
   const { tide, changes } = input;
   const runKey = getRunKey(input);
+  const { wind, current } = formatConditions(input, formatter);
   const facts: Fact[] = [
     [t(`${runKey}.start`), `${formatPosition(input, 'dm')}, ${formatFullTime(input.startUtc)}`],
     [t(`${runKey}.duration`), formatHours(input.durationH)],
-    [
-      t(input.windSource === 'observed' ? 'trajectory.observedWind' : 'trajectory.wind'),
-      formatFlow(input.windSpeedKn, input.windFromDeg, 'from', formatter),
-    ],
-    [
-      t('trajectory.current'),
-      formatFlow(input.currentSpeedKn, input.currentToDeg, 'toward', formatter),
-    ],
+    [t(input.windSource === 'observed' ? 'trajectory.observedWind' : 'trajectory.wind'), wind],
+    [t('trajectory.current'), current],
     [t('trajectory.windage'), formatPercent(input.windagePct, 2)],
   ];
   if (tide) {
@@ -64,10 +66,16 @@ export function describeSpread(
   return t('trajectory.method.spread', { min: formatPercent(min, 2), max: formatPercent(max, 2) });
 }
 
+export function listShoreLines(
+  { input, result }: TrajectoryOutcome,
+  formatter: Formatter,
+): string[] {
+  const { headline, details } = describeShore(input, result.shore, formatter);
+  return [`${headline}.`, ...details];
+}
+
 /** States the whole forecast as lines of plain text, for the briefing and the KMZ. */
 export function listForecastLines(outcome: TrajectoryOutcome, formatter: Formatter): string[] {
-  const { input, result } = outcome;
-  const { headline, details } = describeShore(input, result.shore, formatter);
   const figures = [
     ...listMotionFigures(outcome, formatter),
     createSpreadFigure(outcome, formatter),
@@ -75,11 +83,10 @@ export function listForecastLines(outcome: TrajectoryOutcome, formatter: Formatt
   const { label, note = '' } = createEndFigure(outcome, formatter);
   return [
     ...listWarnings(outcome, formatter),
-    `${headline}.`,
-    ...details,
+    ...listShoreLines(outcome, formatter),
     `${formatFactLine([label, note], formatter)}.`,
     figures.map((figure) => `${formatFigureLine(figure, formatter)}.`).join(' '),
-    listInputFacts(input, formatter)
+    listInputFacts(outcome.input, formatter)
       .map((fact) => `${formatFactLine(fact, formatter)}.`)
       .join(' '),
   ];

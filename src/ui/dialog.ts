@@ -39,6 +39,22 @@ export function useDialog() {
   };
 }
 
+type Confirmation = { title: string; message?: string; confirmLabel: string };
+
+/** Returns a function that asks before a destructive action, and resolves to the answer. */
+export function useConfirmation() {
+  const showDialog = useDialog();
+  return async function confirmAction({ confirmLabel, ...request }: Confirmation) {
+    const option = {
+      value: true,
+      label: confirmLabel,
+      testID: 'action.confirm',
+      isDestructive: true,
+    };
+    return (await showDialog({ ...request, options: [option] })) ?? false;
+  };
+}
+
 function openDialog<Value>(
   module: ModuleName,
   request: DialogRequest<Value>,

@@ -6,7 +6,7 @@ import { DRAFTS_STORE, openEditorState } from '@/records/drafts';
 import { useEditorNavigation } from '@/records/hooks/useEditorNavigation';
 import type { KindName } from '@/records/kindName';
 import { removeById } from '@/records/recordId';
-import { useDialog } from '@/ui/dialog';
+import { useConfirmation } from '@/ui/dialog';
 import { Notice } from '@/ui/Notice';
 
 /** Offers back the unsaved content of editors that the system closed: all, or those of `kindName`. */
@@ -15,14 +15,12 @@ export function DraftOffers({ kindName }: { kindName?: KindName }) {
   const [{ value: drafts, isDamaged }, store] = usePersistentStore(DRAFTS_STORE);
   const openIds = useSnapshot(openEditorState).ids;
   const { openEditor } = useEditorNavigation();
-  const showDialog = useDialog();
+  const confirmAction = useConfirmation();
 
   async function confirmDiscard(id: string) {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmAction({
       title: t('drafts.discardTitle'),
-      options: [
-        { value: true, label: t('drafts.discard'), testID: 'action.confirm', isDestructive: true },
-      ],
+      confirmLabel: t('drafts.discard'),
     });
     if (isConfirmed) await store.update((stored) => removeById(stored, id));
   }

@@ -11,7 +11,7 @@ import {
 } from '@/records/kind';
 import { appendToName } from '@/records/naming';
 import { createId, removeById } from '@/records/recordId';
-import { useDialog } from '@/ui/dialog';
+import { useConfirmation } from '@/ui/dialog';
 import { showToast } from '@/ui/toast';
 import { useStoreUpdate } from '@/ui/useStoreUpdate';
 
@@ -27,7 +27,7 @@ export function useRecordActions(kind: RecordKind) {
   const { t } = useFormatter();
   const updateRecords = useStoreUpdate(getStoreDefinition(kind));
   const draftStore = useServices().storage.getStore(DRAFTS_STORE);
-  const showDialog = useDialog();
+  const confirmAction = useConfirmation();
 
   return {
     /** Saves a copy of `record`, and resolves to the id of the copy. */
@@ -42,12 +42,10 @@ export function useRecordActions(kind: RecordKind) {
 
     /** Deletes `record` after confirmation, and resolves to whether the user confirmed. */
     async confirmDeletion({ id, name }: SavedRecord): Promise<boolean> {
-      const isConfirmed = await showDialog({
+      const isConfirmed = await confirmAction({
         title: t('records.deleteTitle', { name }),
         message: t('records.deleteMessage'),
-        options: [
-          { value: true, label: t('common.delete'), testID: 'action.confirm', isDestructive: true },
-        ],
+        confirmLabel: t('common.delete'),
       });
       if (!isConfirmed) return false;
       void updateRecords((records) => removeById(records, id));

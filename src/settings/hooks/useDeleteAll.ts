@@ -1,27 +1,20 @@
 import { useServices } from '@/hooks/useServices';
 import { useFormatter } from '@/hooks/useSettings';
 import { getTranslator, selectLanguage } from '@/i18n/translate';
-import { useDialog } from '@/ui/dialog';
+import { useConfirmation } from '@/ui/dialog';
 import { showToast } from '@/ui/toast';
 
 /** Returns a function that deletes all data after confirmation. */
 export function useDeleteAll() {
   const { t } = useFormatter();
   const { storage, shareSheet, getLocale } = useServices();
-  const showDialog = useDialog();
+  const confirmAction = useConfirmation();
 
   return async function confirmDeleteAll() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmAction({
       title: t('settings.deleteAllTitle'),
       message: t('settings.deleteAllMessage'),
-      options: [
-        {
-          value: true,
-          label: t('settings.deleteAllConfirm'),
-          testID: 'action.confirm',
-          isDestructive: true,
-        },
-      ],
+      confirmLabel: t('settings.deleteAllConfirm'),
     });
     if (!isConfirmed) return;
     try {

@@ -8,9 +8,9 @@ import { RowCard } from '@/records/components/RowCard';
 import { useBinding } from '@/records/hooks/useBinding';
 import type { RowHandle } from '@/records/hooks/useRows';
 import { formatFactLine } from '@/reports/figures';
-import { formatFlow } from '@/trajectory/description';
+import { formatConditions } from '@/trajectory/description';
 import { formatRunHour, getRunKey, getRunUtc } from '@/trajectory/figures';
-import { changeSchema, DURATION_LIMITS } from '@/trajectory/schema';
+import { changeSchema, DURATION_LIMITS, fillDirections } from '@/trajectory/schema';
 import { NumberField } from '@/ui/fields/NumberField';
 
 import { CurrentFields, WindFields } from './FlowFields';
@@ -20,8 +20,7 @@ const HOUR_LIMITS = { min: 0, max: DURATION_LIMITS.max };
 function summarizeChange(draft: unknown, formatter: Formatter): string {
   const { data: change } = changeSchema.safeParse(draft);
   if (!change) return '';
-  const wind = formatFlow(change.windSpeedKn, change.windFromDeg ?? 0, 'from', formatter);
-  const current = formatFlow(change.currentSpeedKn, change.currentToDeg ?? 0, 'toward', formatter);
+  const { wind, current } = formatConditions(fillDirections(change), formatter);
   return [
     formatFactLine([formatter.t('trajectory.wind'), wind], formatter),
     formatFactLine([formatter.t('trajectory.current'), current], formatter),

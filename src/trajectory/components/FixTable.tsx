@@ -2,7 +2,7 @@ import { useState, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter, useSettings } from '@/hooks/useSettings';
-import { isBeyondShore, type TrajectoryOutcome } from '@/trajectory/calculate';
+import { splitAtShore, type TrajectoryOutcome } from '@/trajectory/calculate';
 import type { Fix } from '@/trajectory/drift/forecast';
 import { selectEvenFixes } from '@/trajectory/drift/sampling';
 import { formatRunHour, getRunUtc } from '@/trajectory/figures';
@@ -22,9 +22,7 @@ export function FixTable({ outcome }: { outcome: TrajectoryOutcome }) {
   const [isPending, startTransition] = useTransition();
   const { input, forecast } = outcome;
   const sample = selectEvenFixes(forecast, MAX_COLLAPSED_GAP_COUNT);
-  const fixes = isExpanded ? forecast.fixes : sample;
-  const fixesBeyond = fixes.filter(({ elapsedH }) => isBeyondShore(outcome, elapsedH));
-  const fixesAfloat = fixes.slice(0, fixes.length - fixesBeyond.length);
+  const { afloat, beyond } = splitAtShore(outcome, isExpanded ? forecast.fixes : sample);
 
   const renderRow = (fix: Fix, isDimmed: boolean) => (
     <View key={fix.elapsedH} accessible testID="table.row" style={[layout.spreadRow, styles.row]}>
@@ -49,13 +47,13 @@ export function FixTable({ outcome }: { outcome: TrajectoryOutcome }) {
 
   return (
     <Group title={`${t('trajectory.table.title')} (UTC)`}>
-      {fixesAfloat.map((fix) => renderRow(fix, false))}
-      {fixesBeyond.length > 0 && (
+      {afloat.map((fix) => renderRow(fix, false))}
+      {beyond.length > 0 && (
         <AppText variant="captionStrong" tone="danger" style={styles.row}>
           {t('trajectory.table.beyondTitle')}
         </AppText>
       )}
-      {fixesBeyond.map((fix) => renderRow(fix, true))}
+      {beyond.map((fix) => renderRow(fix, true))}
       {sample.length < forecast.fixes.length && (
         <ActionRow
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}

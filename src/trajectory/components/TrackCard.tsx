@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { useLayout } from '@/hooks/useLayout';
-import { isBeyondShore, type TrajectoryOutcome } from '@/trajectory/calculate';
+import { splitAtShore, type TrajectoryOutcome } from '@/trajectory/calculate';
 import type { Fix } from '@/trajectory/drift/forecast';
 import { convertToPoint } from '@/trajectory/geometry';
 import { useSketchStyle } from '@/trajectory/hooks/useSketchStyle';
@@ -30,10 +30,9 @@ export function TrackCard({ outcome }: { outcome: TrajectoryOutcome }) {
   const { forecast } = outcome;
   const width = useLayout().cardWidth;
   const [camera, setCamera] = useState(FITTED_CAMERA);
-  const afloatCount = forecast.fixes.filter(
-    ({ elapsedH }) => !isBeyondShore(outcome, elapsedH),
-  ).length;
-  const [fixIndex, setFixIndex] = useState(afloatCount - 1);
+  const [fixIndex, setFixIndex] = useState(
+    () => splitAtShore(outcome, forecast.fixes).afloat.length - 1,
+  );
   const fix = forecast.fixes[fixIndex] ?? forecast.end;
 
   const viewport = useMemo(

@@ -2,11 +2,10 @@ import { EXERCISE_MARK, type ExportContext } from '@/reports/figures';
 import { Markup, markup } from '@/reports/markup';
 import { createZip } from '@/reports/zip';
 import { isBeyondShore, listLandfalls, type TrajectoryOutcome } from '@/trajectory/calculate';
-import { describeSpread, listForecastLines } from '@/trajectory/description';
+import { describeSpread, listForecastLines, listShoreLines } from '@/trajectory/description';
 import { selectEvenFixes } from '@/trajectory/drift/sampling';
 import { formatRunHour, formatRunTime, getRunKey, getRunUtc } from '@/trajectory/figures';
 import type { Contact } from '@/trajectory/shore/landfall';
-import { describeShore } from '@/trajectory/shoreText';
 
 import { createPointGeometry, createSpreadGeometry, createTrackGeometry } from './kmlGeometry';
 
@@ -58,14 +57,6 @@ function describeFix(
     : lines;
 }
 
-function listShoreLines(
-  { input, result }: TrajectoryOutcome,
-  { formatter }: ExportContext,
-): string[] {
-  const { headline, details } = describeShore(input, result.shore, formatter);
-  return [`${headline}.`, ...details];
-}
-
 function listBasicPlacemarks(outcome: TrajectoryOutcome, context: ExportContext): Placemark[] {
   const { t } = context.formatter;
   const { start, end, fixes } = outcome.forecast;
@@ -79,7 +70,7 @@ function listBasicPlacemarks(outcome: TrajectoryOutcome, context: ExportContext)
     },
     {
       name: markExercise(t(`${runKey}.end`), context),
-      lines: [...describeFix(outcome, end, context), ...listShoreLines(outcome, context)],
+      lines: [...describeFix(outcome, end, context), ...listShoreLines(outcome, context.formatter)],
       styleId: 'end',
       geometry: createPointGeometry(end),
     },
@@ -97,7 +88,7 @@ function listDetailPlacemarks(outcome: TrajectoryOutcome, context: ExportContext
   const { input, forecast } = outcome;
   const landfalls = listLandfalls(outcome).map((position) => ({
     name: formatter.t('trajectory.shorePoint'),
-    lines: listShoreLines(outcome, context),
+    lines: listShoreLines(outcome, formatter),
     styleId: 'shore',
     geometry: createPointGeometry(position),
   }));

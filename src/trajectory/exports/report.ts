@@ -13,7 +13,12 @@ import type { Report } from '@/reports/document';
 import { markup } from '@/reports/markup';
 import { CONTENT_WIDTH, type Block } from '@/reports/pagination';
 import { isBeyondShore, type TrajectoryOutcome } from '@/trajectory/calculate';
-import { describeSpread, formatFlow, listInputFacts, listWarnings } from '@/trajectory/description';
+import {
+  describeSpread,
+  formatConditions,
+  listInputFacts,
+  listWarnings,
+} from '@/trajectory/description';
 import { listPeriods } from '@/trajectory/drift/forcing';
 import { getDistanceNm, type Fix } from '@/trajectory/drift/forecast';
 import {
@@ -55,14 +60,19 @@ function createPeriodTable(input: TrajectoryInput, formatter: Formatter): Block[
     { label: t('trajectory.wind'), weight: 5 },
     { label: t('trajectory.current'), weight: 5 },
   ];
-  const rows = listPeriods(input).map((period) => ({
-    cells: [
-      [period.fromH, period.toH].map((hours) => formatRunHour(input, hours, formatter)).join(' → '),
-      formatShortTime(getRunUtc(input, period.fromH)),
-      formatFlow(period.windSpeedKn, period.windFromDeg, 'from', formatter),
-      formatFlow(period.currentSpeedKn, period.currentToDeg, 'toward', formatter),
-    ],
-  }));
+  const rows = listPeriods(input).map((period) => {
+    const { wind, current } = formatConditions(period, formatter);
+    return {
+      cells: [
+        [period.fromH, period.toH]
+          .map((hours) => formatRunHour(input, hours, formatter))
+          .join(' → '),
+        formatShortTime(getRunUtc(input, period.fromH)),
+        wind,
+        current,
+      ],
+    };
+  });
   return [createHeading(t('trajectory.table.conditions')), ...createTable(columns, rows)];
 }
 

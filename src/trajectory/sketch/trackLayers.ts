@@ -2,7 +2,7 @@ import { clipPolygon, clipPolyline } from 'lineclip';
 
 import type { Position } from '@/measure/position';
 import type { Markup } from '@/reports/markup';
-import { isBeyondShore, type TrajectoryOutcome } from '@/trajectory/calculate';
+import { splitAtShore, type TrajectoryOutcome } from '@/trajectory/calculate';
 import type { Fix } from '@/trajectory/drift/forecast';
 import { outlineSpread, outlineSweptArea } from '@/trajectory/drift/spread';
 import { closeRing, convertToPoint, type Point } from '@/trajectory/geometry';
@@ -36,8 +36,7 @@ export function drawSpread(
 export function drawTrack(outcome: TrajectoryOutcome, viewport: Viewport, { colors }: SketchStyle) {
   const { forecast, contact } = outcome;
   const contacts = contact ? [contact] : [];
-  const afloat = forecast.fixes.filter(({ elapsedH }) => !isBeyondShore(outcome, elapsedH));
-  const beyond = forecast.fixes.slice(afloat.length);
+  const { afloat, beyond } = splitAtShore(outcome, forecast.fixes);
   const project = (positions: Position[]) => projectLine(positions.map(convertToPoint), viewport);
   return [
     drawLines(project([...contacts, ...beyond]), {

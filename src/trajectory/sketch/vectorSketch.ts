@@ -1,3 +1,4 @@
+import { formatFactLine } from '@/reports/figures';
 import { markup, type Markup } from '@/reports/markup';
 import { isStationary, type Forecast } from '@/trajectory/drift/forecast';
 import { addVectors, getLength, ZERO_VECTOR, type Vector } from '@/trajectory/drift/vector';
@@ -125,7 +126,7 @@ export function describeVectorSketch(forecast: Forecast, style: SketchStyle): st
   const { formatter } = style;
   return listArrows(forecast, style)
     .map(({ label, velocity }) =>
-      formatter.t('common.labelled', { label, value: formatVelocity(velocity, formatter) }),
+      formatFactLine([label, formatVelocity(velocity, formatter)], formatter),
     )
     .join('. ');
 }

@@ -14,7 +14,6 @@ import { useNumberCodec } from './useNumberCodec';
 type Props = FieldLabelProps & {
   binding: Binding<number>;
   quantity: Quantity;
-  placeholder?: string;
   /** The stored value is the converted text times this factor. */
   factor?: number;
   /** Explains the units in the picker. */
@@ -40,7 +39,6 @@ function convertProblem(
 export function QuantityField({
   binding,
   quantity,
-  placeholder,
   factor = 1,
   unitMessage,
   ...labelProps
@@ -90,7 +88,6 @@ export function QuantityField({
         aria-label={`${name} (${getUnitName(unit)})`}
         binding={binding}
         codec={codec}
-        placeholder={placeholder}
         suffix={unitButton ?? symbol}
       />
     </FieldRow>
