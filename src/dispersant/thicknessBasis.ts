@@ -5,6 +5,12 @@ import type { OilSummary } from './schema';
 /** A saved quantification, as far as a spray plan needs it. */
 export type OilSource = { id: string; summary: OilSummary };
 
+/** The saved quantifications, summarized on demand because there may be many. */
+export type OilSources = {
+  listSources(): OilSource[];
+  findSource(id: string | null): OilSource | undefined;
+};
+
 export type ThicknessBasis = {
   name: 'thickMin' | 'thickMax' | 'allMin' | 'allMean' | 'allMax';
   thicknessUm: number;

@@ -3,7 +3,7 @@ import { listPlanLines } from '@/dispersant/figures';
 import { DISPERSANT_KIND } from '@/dispersant/kind';
 import { createDispersantReport } from '@/dispersant/report';
 import type { DispersantInput } from '@/dispersant/schema';
-import type { OilSource } from '@/dispersant/thicknessBasis';
+import type { OilSources } from '@/dispersant/thicknessBasis';
 import { useSettings } from '@/hooks/useSettings';
 import type { ArchiveRecords } from '@/records/archive';
 import { DorField, NameField } from '@/records/components/CommonFields';
@@ -17,7 +17,7 @@ import { ThicknessField } from './ThicknessField';
 
 const EXPORTER = { createReport: createDispersantReport, listBriefingLines: listPlanLines };
 
-type Props = { sources: OilSource[]; getLinkedRecords: (input: DispersantInput) => ArchiveRecords };
+type Props = { sources: OilSources; getLinkedRecords: (input: DispersantInput) => ArchiveRecords };
 
 export function DispersantEditor({ sources, getLinkedRecords }: Props) {
   const { defaultDorN } = useSettings();

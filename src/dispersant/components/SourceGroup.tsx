@@ -8,7 +8,7 @@ import {
   findThicknessBasis,
   hasSameOil,
   listThicknessBases,
-  type OilSource,
+  type OilSources,
 } from '@/dispersant/thicknessBasis';
 import { useFormatter } from '@/hooks/useSettings';
 import { ActionRow } from '@/ui/ActionRow';
@@ -39,7 +39,7 @@ function BasisOptions({ summary }: { summary: OilSummary }) {
 }
 
 /** Links the operation to a saved quantification, and offers the thicknesses that it gives. */
-export function SourceGroup({ sources }: { sources: OilSource[] }) {
+export function SourceGroup({ sources }: { sources: OilSources }) {
   const formatter = useFormatter();
   const { t } = formatter;
   const showDialog = useDialog();
@@ -50,11 +50,12 @@ export function SourceGroup({ sources }: { sources: OilSource[] }) {
     Object.entries(fields).forEach(([path, value]) => setValue(path, value));
 
   async function pickSource() {
+    const allSources = sources.listSources();
     const picked = await showDialog({
       title: t('dispersant.source.pick'),
-      message: sources.length === 0 ? t('dispersant.source.none') : undefined,
+      message: allSources.length === 0 ? t('dispersant.source.none') : undefined,
       layout: 'list',
-      options: sources.map((value) => ({
+      options: allSources.map((value) => ({
         value,
         label: value.summary.name,
         detail: formatSourceVolume(value.summary, formatter),
@@ -77,7 +78,7 @@ export function SourceGroup({ sources }: { sources: OilSource[] }) {
     );
   }
 
-  const source = sources.find(({ id }) => id === linkedId);
+  const source = sources.findSource(linkedId);
   const isChanged = source !== undefined && !hasSameOil(source.summary, linkedOil);
   const hasThickOil = linkedOil.thickOil.areaKm2 > 0;
   const update = {

@@ -51,6 +51,7 @@ export function EditorScreen<Input extends BaseInput, Outcome extends BaseOutcom
     isDirty,
     isRestored,
     calculateOutcome,
+    buildInput,
     buildRecord,
     saveRecord,
     discardDraft,
@@ -102,7 +103,7 @@ export function EditorScreen<Input extends BaseInput, Outcome extends BaseOutcom
                 >
                   {renderOutcome(outcome)}
                 </EditorCommandsContext>
-                <ShareGroup kind={kind} exporter={exporter} buildRecord={buildRecord} />
+                <ShareGroup kind={kind} exporter={exporter} buildInput={buildInput} />
               </>
             )
           }

@@ -5,7 +5,7 @@ import { useFormatter } from '@/hooks/useSettings';
 import { LANGUAGE_OPTIONS, type Language } from '@/i18n/translate';
 import type { Exporter, FileFormat } from '@/records/exporter';
 import { useSharing } from '@/records/hooks/useSharing';
-import type { BaseInput, BaseOutcome, RecordKind, SavedRecord } from '@/records/kind';
+import type { BaseInput, BaseOutcome, RecordKind } from '@/records/kind';
 import { createBriefing } from '@/reports/briefing';
 import { renderReport, selectPaper } from '@/reports/document';
 import type { ExportContext } from '@/reports/figures';
@@ -17,14 +17,14 @@ import { TaskRow } from '@/ui/TaskRow';
 type Props<Input extends BaseInput, Outcome extends BaseOutcome> = {
   kind: RecordKind<Input, Outcome>;
   exporter: Exporter<Outcome>;
-  buildRecord: () => Promise<SavedRecord<Input, Outcome> | null>;
+  buildInput: () => Promise<Input | null>;
 };
 
 /** Exports what is on screen, in a language of the user's choice. */
 export function ShareGroup<Input extends BaseInput, Outcome extends BaseOutcome>({
   kind,
   exporter,
-  buildRecord,
+  buildInput,
 }: Props<Input, Outcome>) {
   const formatter = useFormatter();
   const { t } = formatter;
@@ -35,8 +35,8 @@ export function ShareGroup<Input extends BaseInput, Outcome extends BaseOutcome>
 
   function runExport(share: (outcome: Outcome, context: ExportContext) => Promise<void>) {
     return runShare(async () => {
-      const record = await buildRecord();
-      if (record) await share(await kind.calculate(record), createExportContext(record, language));
+      const input = await buildInput();
+      if (input) await share(await kind.calculate(input), createExportContext(input, language));
     });
   }
 

@@ -57,15 +57,22 @@ export function useEditor<Input extends BaseInput, Outcome extends BaseOutcome>(
     return input !== null;
   }
 
-  /** Resolves to the record that is on screen, or to null if the draft is invalid. */
-  async function buildRecord(): Promise<SavedRecord<Input, Outcome> | null> {
+  /** Resolves to the named input that is on screen, with its metadata, or to null if it is invalid. */
+  async function buildInput() {
     const input = await validateDraft();
     if (!input) return null;
     const updatedAt = new Date().toISOString();
     const createdAt = store.state.value.find((record) => record.id === id)?.createdAt ?? updatedAt;
     const name = input.name || createDefaultName(kind.name, createdAt, formatter);
+    return { id, createdAt, updatedAt, ...input, name };
+  }
+
+  /** Resolves to the record that is on screen, or to null if the draft is invalid. */
+  async function buildRecord(): Promise<SavedRecord<Input, Outcome> | null> {
+    const input = await buildInput();
+    if (!input) return null;
     const result = isCalculated() ? (await kind.calculate(input)).result : kind.emptyResult;
-    return { id, createdAt, updatedAt, ...input, name, result };
+    return { ...input, result };
   }
 
   /** Resolves to whether the record is on disk. */
@@ -92,6 +99,7 @@ export function useEditor<Input extends BaseInput, Outcome extends BaseOutcome>(
     isDirty,
     isRestored,
     calculateOutcome,
+    buildInput,
     buildRecord,
     saveRecord,
     discardDraft,
